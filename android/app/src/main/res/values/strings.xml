@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Tapsince</string>
+</resources>
