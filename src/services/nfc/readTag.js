@@ -1,0 +1,27 @@
+import NfcManager, { NfcTech } from 'react-native-nfc-manager';
+import { normalizeUid } from '../../domain/uid';
+
+// On iOS, Ndef matches every tag. Without it, a tag that is not Type A is
+// ignored until the timeout.
+export const READ_TECHNOLOGIES = [NfcTech.NfcA, NfcTech.Ndef];
+
+const ANDROID_TYPE_A_CLASS = 'android.nfc.tech.NfcA';
+
+function isTypeA(nativeTag) {
+  return (
+    nativeTag.tech === NfcTech.MifareIOS ||
+    nativeTag.techTypes?.includes(ANDROID_TYPE_A_CLASS)
+  );
+}
+
+/** Resolves to the presented tag's uid, or null unless it is a Type A tag. */
+export async function readUid() {
+  const nativeTag = await NfcManager.getTag({ readNdef: false });
+  return nativeTag && isTypeA(nativeTag) ? normalizeUid(nativeTag.id) : null;
+}
+
+export async function readTag(technology) {
+  // Without a connection, Android's cached uid is no proof of a tag in range.
+  const uid = technology ? await readUid() : null;
+  return uid ? { status: 'read', uid } : { status: 'unreadable' };
+}
