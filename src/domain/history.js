@@ -1,0 +1,45 @@
+import { compareStrings } from './compareStrings';
+
+/** Newest first. The id makes the order independent of the insertion order. */
+function compareEntries(first, second) {
+  return (
+    compareStrings(second.at, first.at) || compareStrings(first.id, second.id)
+  );
+}
+
+export function getLastTapAt(history) {
+  return history[0]?.at ?? null;
+}
+
+export function findInsertionIndex(history, tapEntry) {
+  const index = history.findIndex(other => compareEntries(tapEntry, other) < 0);
+  return index === -1 ? history.length : index;
+}
+
+/** Returns `tapEntries` itself, in linear time, if it is already sorted. */
+export function sortHistory(tapEntries) {
+  const isSorted = tapEntries.every(
+    (tapEntry, index) =>
+      index === 0 || compareEntries(tapEntries[index - 1], tapEntry) <= 0,
+  );
+  return isSorted ? tapEntries : [...tapEntries].sort(compareEntries);
+}
+
+/** Returns `history` plus those of `tapEntries` whose id it lacks, sorted. */
+export function mergeEntries(history, tapEntries) {
+  const storedIds = new Set(history.map(tapEntry => tapEntry.id));
+  const newEntries = tapEntries.filter(({ id }) => !storedIds.has(id));
+  const mergedEntries = [];
+  let index = 0;
+  for (const newEntry of sortHistory(newEntries)) {
+    while (
+      index < history.length &&
+      compareEntries(history[index], newEntry) < 0
+    ) {
+      mergedEntries.push(history[index]);
+      index += 1;
+    }
+    mergedEntries.push(newEntry);
+  }
+  return mergedEntries.concat(history.slice(index));
+}

@@ -1,0 +1,131 @@
+import { getLastTapAt } from '../domain/history';
+import { createObservable } from '../domain/observable';
+import { preserveCorruptValue } from './corruptValues';
+import { createHistoryStore } from './historyStore';
+import { writeJson } from './json';
+import { loadStore } from './loadStore';
+import {
+  CORRUPT_KEY_PREFIX,
+  DIRTY_TAG_IDS_KEY,
+  SETTINGS_KEY,
+  TAGS_KEY,
+  findKeys,
+} from './storageKeys';
+import { tryWrite } from './tryWrite';
+
+/** In `dirtyTagIds`, stands for the data that belongs to no tag. */
+export const ALL_DATA_ID = '*';
+
+/**
+ * Holds `{ status, tags, settings }` in memory and keeps the keys of `store`
+ * consistent without transactions. docs/data-formats.md gives the protocol.
+ */
+export function openDatabase(store) {
+  const { dirtyTagIds: initialDirtyTagIds, ...initialState } = loadStore(store);
+  const state = createObservable(initialState);
+  const histories = createHistoryStore(store, hasLastTap);
+  let dirtyTagIds = new Set(initialDirtyTagIds);
+
+  function updateState(changes) {
+    state.setValue({ ...state.getValue(), ...changes });
+  }
+
+  function getTags() {
+    return state.getValue().tags;
+  }
+
+  function findTag(tagId) {
+    return getTags().find(tag => tag.id === tagId);
+  }
+
+  function hasLastTap(tagId) {
+    return Boolean(findTag(tagId)?.lastTapAt);
+  }
+
+  function isReady() {
+    return state.getValue().status === 'ready';
+  }
+
+  function writeTags(tags) {
+    if (!isReady()) {
+      preserveCorruptValue(store, TAGS_KEY);
+    }
+    writeJson(store, TAGS_KEY, tags);
+    updateState({ status: 'ready', tags });
+  }
+
+  function writeSettings(settings) {
+    writeJson(store, SETTINGS_KEY, settings);
+    updateState({ settings });
+  }
+
+  function refreshLastTapAt(tag) {
+    // Beside a corrupt history, lastTapAt can be the only record of that tap.
+    if (!dirtyTagIds.has(tag.id) || histories.isCorrupt(tag.id)) {
+      return tag;
+    }
+    return { ...tag, lastTapAt: getLastTapAt(histories.readHistory(tag.id)) };
+  }
+
+  function finishDeleteAllData() {
+    const settings = { ...state.getValue().settings, lastBackupAt: undefined };
+    updateState({ settings });
+    writeSettings(settings);
+    findKeys(store, CORRUPT_KEY_PREFIX).forEach(key => store.removeItem(key));
+  }
+
+  /** Updates memory before each write, so a failed write hides no commit. */
+  function reconcileDirtyTags() {
+    if (getTags().some(tag => dirtyTagIds.has(tag.id))) {
+      updateState({ tags: getTags().map(refreshLastTapAt) });
+      writeJson(store, TAGS_KEY, getTags());
+    }
+    if (dirtyTagIds.has(ALL_DATA_ID) && getTags().length === 0) {
+      finishDeleteAllData();
+    }
+    for (const tagId of dirtyTagIds) {
+      if (tagId !== ALL_DATA_ID && !findTag(tagId)) {
+        histories.removeHistory(tagId);
+      }
+    }
+    dirtyTagIds = new Set();
+    store.removeItem(DIRTY_TAG_IDS_KEY);
+  }
+
+  /**
+   * Runs a mutation that spans keys and returns whether `commit` succeeded.
+   * Reconciliation that fails is repeated by the next mutation or start-up.
+   */
+  function runMutation(tagIds, commit) {
+    const isCommitted = tryWrite(() => {
+      const markedIds = new Set([...dirtyTagIds, ...tagIds]);
+      writeJson(store, DIRTY_TAG_IDS_KEY, [...markedIds]);
+      dirtyTagIds = markedIds;
+      commit();
+    });
+    if (isReady()) {
+      tryWrite(reconcileDirtyTags);
+    } else {
+      // While `tags` is unreadable, a missing tag is not a deleted tag.
+      dirtyTagIds = new Set();
+    }
+    return isCommitted;
+  }
+
+  if (dirtyTagIds.size > 0) {
+    tryWrite(reconcileDirtyTags);
+  }
+
+  return {
+    state,
+    histories,
+    isReady,
+    getTags,
+    findTag,
+    findTagByUid: uid => getTags().find(tag => tag.uid === uid),
+    isRemovalPending: tagId => dirtyTagIds.has(tagId) && !findTag(tagId),
+    writeTags,
+    writeSettings,
+    runMutation,
+  };
+}
