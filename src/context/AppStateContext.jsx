@@ -1,0 +1,29 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const AppStateContext = createContext(null);
+
+function describeAppState(appState) {
+  const isBackground = appState === 'background';
+  return { isBackground, isActive: !isBackground && appState !== 'inactive' };
+}
+
+export const AppStateProvider = ({ children }) => {
+  const [appState, setAppState] = useState(() =>
+    describeAppState(AppState.currentState),
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', nextAppState =>
+      setAppState(describeAppState(nextAppState)),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return <AppStateContext value={appState}>{children}</AppStateContext>;
+};
+
+/** Returns a new `{ isActive, isBackground }` object on each AppState event. */
+export function useAppState() {
+  return useContext(AppStateContext);
+}
