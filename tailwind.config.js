@@ -21,6 +21,8 @@ module.exports = {
       body: ['15px', '22px'],
       caption: ['13px', '19px'],
       badge: ['12px', '18px'],
+      // A line height shifts the text of an iOS TextInput off centre.
+      input: '17px',
     },
     extend: {
       borderRadius: { card: '20px', hero: '24px', sheet: '32px' },

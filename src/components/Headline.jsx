@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import AppText from './AppText';
+
+const Headline = ({ title, body }) => (
+  <View className="gap-1.5">
+    <AppText
+      role="heading"
+      className="text-center text-header font-bold text-foreground"
+    >
+      {title}
+    </AppText>
+    {body && (
+      <AppText className="text-center text-body text-mutedForeground">
+        {body}
+      </AppText>
+    )}
+  </View>
+);
+
+export default Headline;

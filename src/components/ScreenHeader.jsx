@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGoBack } from '../hooks/useGoBack';
+import AppText from './AppText';
+import Chevron from './Chevron';
+import RoundButton from './RoundButton';
+
+const BackButton = () => {
+  const { t } = useTranslation();
+  return (
+    <RoundButton label={t('common.back')} onPress={useGoBack()}>
+      <Chevron direction="back" color="foreground" size={16} />
+    </RoundButton>
+  );
+};
+
+/** Replaces the native header, whose iOS chevron ignores a direction restart. */
+const ScreenHeader = ({ title, startAction = <BackButton />, endAction }) => (
+  <View className="flex-row items-center gap-3 px-4 pb-2">
+    <View className="min-w-11 grow items-start">{startAction}</View>
+    <AppText
+      role="heading"
+      numberOfLines={3}
+      className="shrink text-center text-header font-bold text-foreground"
+    >
+      {title}
+    </AppText>
+    <View className="min-w-11 grow items-end">{endAction}</View>
+  </View>
+);
+
+export default ScreenHeader;

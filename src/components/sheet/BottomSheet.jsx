@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useSheetMotion } from './useSheetMotion';
+
+/** The handle's row and the strip of scrim that stays visible above a sheet. */
+const TOP_CLEARANCE = 40;
+
+const BottomSheet = ({
+  contentKey,
+  isOpen,
+  isDismissible,
+  onDismiss,
+  onTouch,
+  children,
+}) => {
+  const paddingBottom = useBottomInset();
+  const maxHeight =
+    useSafeAreaFrame().height - useSafeAreaInsets().top - TOP_CLEARANCE;
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > maxHeight;
+  const { dragGesture, scrimStyle, sheetStyle, handleSheetLayout } =
+    useSheetMotion({ isOpen, isDismissible, isScrollable, onDismiss });
+
+  function handleTouchCapture() {
+    onTouch();
+    return false;
+  }
+
+  return (
+    <View className="flex-1 justify-end overflow-hidden">
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable
+          testID="sheet-scrim"
+          aria-hidden
+          tabIndex={-1}
+          disabled={!isDismissible}
+          onPress={onDismiss}
+          className="flex-1 bg-scrim"
+        />
+      </Animated.View>
+      <GestureDetector gesture={dragGesture}>
+        <Animated.View style={sheetStyle} onLayout={handleSheetLayout}>
+          <View
+            testID="sheet"
+            onAccessibilityEscape={onDismiss}
+            onStartShouldSetResponderCapture={handleTouchCapture}
+            className="rounded-t-sheet bg-surface"
+          >
+            <View className="my-2.5 h-1 w-10 self-center rounded-full bg-divider" />
+            <ScrollView
+              key={contentKey}
+              style={{ maxHeight }}
+              contentContainerStyle={{ paddingBottom }}
+              scrollEnabled={isScrollable}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+            >
+              <View className="px-6 pt-3">{children}</View>
+            </ScrollView>
+          </View>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+};
+
+export default BottomSheet;
