@@ -18,13 +18,20 @@ function matchTags(storedTags, backup) {
       continue;
     }
     const targetTag = idMatch ?? uidMatch ?? backupTag;
-    const tapEntries = backup.entriesByTagId
-      .get(backupTag.id)
-      .map(tapEntry => ({ ...tapEntry, tagId: targetTag.id }));
+    const tapEntries = backup.entriesByTagId.get(backupTag.id);
     const matchedEntries = entriesByTargetTag.get(targetTag) ?? [];
     entriesByTargetTag.set(targetTag, matchedEntries.concat(tapEntries));
   }
   return { entriesByTargetTag, conflicts };
+}
+
+/** Covers every tag: an earlier restore can have moved entries to another. */
+function collectEntryIds(tags, readHistory) {
+  const entryIds = new Set();
+  for (const tag of tags) {
+    readHistory(tag.id).forEach(tapEntry => entryIds.add(tapEntry.id));
+  }
+  return entryIds;
 }
 
 /**
@@ -34,20 +41,24 @@ function matchTags(storedTags, backup) {
  */
 export function planRestore(storedTags, backup, readHistory) {
   const { entriesByTargetTag, conflicts } = matchTags(storedTags, backup);
+  const storedEntryIds = collectEntryIds(storedTags, readHistory);
   const changes = [];
 
   for (const [targetTag, tapEntries] of entriesByTargetTag) {
     const isNewTag = !storedTags.includes(targetTag);
-    const storedHistory = readHistory(targetTag.id);
-    const history = mergeEntries(storedHistory, tapEntries);
-    const addedEntryCount = history.length - storedHistory.length;
-    if (isNewTag || addedEntryCount > 0) {
+    const newEntries = tapEntries
+      .filter(tapEntry => !storedEntryIds.has(tapEntry.id))
+      .map(tapEntry => ({ ...tapEntry, tagId: targetTag.id }));
+    if (isNewTag || newEntries.length > 0) {
+      // A new tag has a stored history if recovery kept it.
+      const storedHistory = readHistory(targetTag.id);
+      const history = mergeEntries(storedHistory, newEntries);
       changes.push({
         tag: { ...targetTag, lastTapAt: getLastTapAt(history) },
         previousLastTapAt: isNewTag ? null : targetTag.lastTapAt,
         isNewTag,
         history,
-        addedEntryCount,
+        addedEntryCount: history.length - storedHistory.length,
       });
     }
   }

@@ -17,6 +17,22 @@ export function createBackupRepository(database, { clock }) {
     };
   }
 
+  /**
+   * Returns the `tags` whose history a failed restore may remove: the new ones,
+   * unless recovery has kept a history under that id.
+   */
+  function findRevertibleTags(tags) {
+    if (!database.isReady()) {
+      return [];
+    }
+    const keptTagIds = histories
+      .getStoredTagIds()
+      .filter(tagId => !database.isRemovalPending(tagId));
+    return tags.filter(
+      ({ id }) => !database.findTag(id) && !keptTagIds.includes(id),
+    );
+  }
+
   return {
     createBackupFile() {
       const nowMs = clock.getNowMs();
@@ -34,33 +50,33 @@ export function createBackupRepository(database, { clock }) {
 
     /**
      * Returns status 'saved' with the applied `plan`, 'saveFailed' if nothing
-     * changed, or 'partial' if some stored tags already gained their entries.
+     * changed, or 'partial' if some of the entries stay stored.
      */
     restoreBackup(backup) {
       const plan = previewRestore(backup);
+      const storedTags = database.getTags();
       const changedTags = plan.changes.map(change => change.tag);
       const tagsById = new Map(
-        [...database.getTags(), ...changedTags].map(tag => [tag.id, tag]),
+        [...storedTags, ...changedTags].map(tag => [tag.id, tag]),
       );
-      const tags = [...tagsById.values()];
-      // An unreadable store skips start-up reconciliation, so any tag is stale.
-      const dirtyTags = database.isReady() ? changedTags : tags;
-      let hasChangedStoredTag = false;
+      const revertibleTags = findRevertibleTags(changedTags);
+      let isPartial = false;
 
+      // Marks every stored tag, as an unreadable store was never reconciled.
       const isCommitted = database.runMutation(
-        dirtyTags.map(tag => tag.id),
+        [...storedTags, ...revertibleTags].map(tag => tag.id),
         () => {
-          for (const { tag, history, isNewTag } of plan.changes) {
+          for (const { tag, history } of plan.changes) {
             histories.writeHistory(tag.id, history);
-            hasChangedStoredTag ||= !isNewTag;
+            isPartial ||= !revertibleTags.includes(tag);
           }
-          database.writeTags(tags);
+          database.writeTags([...tagsById.values()]);
         },
       );
       if (isCommitted) {
         return { status: 'saved', plan };
       }
-      return { status: hasChangedStoredTag ? 'partial' : 'saveFailed' };
+      return { status: isPartial ? 'partial' : 'saveFailed' };
     },
   };
 }

@@ -9,11 +9,11 @@ import {
   DIRTY_TAG_IDS_KEY,
   SETTINGS_KEY,
   TAGS_KEY,
-  findKeys,
+  removeKeys,
 } from './storageKeys';
 import { tryWrite } from './tryWrite';
 
-/** In `dirtyTagIds`, stands for the data that belongs to no tag. */
+/** In `dirtyTagIds` beside an empty `tags`, marks all data as deleted. */
 export const ALL_DATA_ID = '*';
 
 /**
@@ -67,11 +67,20 @@ export function openDatabase(store) {
     return { ...tag, lastTapAt: getLastTapAt(histories.readHistory(tag.id)) };
   }
 
-  function finishDeleteAllData() {
+  function isAllDataDeleted() {
+    return dirtyTagIds.has(ALL_DATA_ID) && getTags().length === 0;
+  }
+
+  function isRemovalPending(tagId) {
+    return isAllDataDeleted() || (dirtyTagIds.has(tagId) && !findTag(tagId));
+  }
+
+  function removeAllData() {
     const settings = { ...state.getValue().settings, lastBackupAt: undefined };
     updateState({ settings });
-    writeSettings(settings);
-    findKeys(store, CORRUPT_KEY_PREFIX).forEach(key => store.removeItem(key));
+    writeJson(store, SETTINGS_KEY, settings);
+    histories.removeAllHistories();
+    removeKeys(store, CORRUPT_KEY_PREFIX);
   }
 
   /** Updates memory before each write, so a failed write hides no commit. */
@@ -80,16 +89,31 @@ export function openDatabase(store) {
       updateState({ tags: getTags().map(refreshLastTapAt) });
       writeJson(store, TAGS_KEY, getTags());
     }
-    if (dirtyTagIds.has(ALL_DATA_ID) && getTags().length === 0) {
-      finishDeleteAllData();
+    if (isAllDataDeleted()) {
+      removeAllData();
+    } else {
+      [...dirtyTagIds]
+        .filter(isRemovalPending)
+        .forEach(histories.removeHistory);
     }
-    for (const tagId of dirtyTagIds) {
-      if (tagId !== ALL_DATA_ID && !findTag(tagId)) {
-        histories.removeHistory(tagId);
-      }
-    }
-    dirtyTagIds = new Set();
     store.removeItem(DIRTY_TAG_IDS_KEY);
+    dirtyTagIds = new Set();
+  }
+
+  /**
+   * Runs `write` and returns whether it succeeded. An unfinished deletion is
+   * completed first, so that it cannot apply to what `write` stores.
+   */
+  function runWrite(write) {
+    if (state.getValue().status === 'newerVersion') {
+      return false;
+    }
+    return tryWrite(() => {
+      if ([...dirtyTagIds].some(isRemovalPending)) {
+        reconcileDirtyTags();
+      }
+      write();
+    });
   }
 
   /**
@@ -97,7 +121,9 @@ export function openDatabase(store) {
    * Reconciliation that fails is repeated by the next mutation or start-up.
    */
   function runMutation(tagIds, commit) {
-    const isCommitted = tryWrite(() => {
+    const isCommitted = runWrite(() => {
+      // Any ALL_DATA_ID still here is from a deletion that was not committed.
+      dirtyTagIds.delete(ALL_DATA_ID);
       const markedIds = new Set([...dirtyTagIds, ...tagIds]);
       writeJson(store, DIRTY_TAG_IDS_KEY, [...markedIds]);
       dirtyTagIds = markedIds;
@@ -123,9 +149,10 @@ export function openDatabase(store) {
     getTags,
     findTag,
     findTagByUid: uid => getTags().find(tag => tag.uid === uid),
-    isRemovalPending: tagId => dirtyTagIds.has(tagId) && !findTag(tagId),
+    isRemovalPending,
     writeTags,
     writeSettings,
+    runWrite,
     runMutation,
   };
 }

@@ -2,7 +2,12 @@ import { sortHistory } from '../domain/history';
 import { findCorruptCopyKeys, preserveCorruptValue } from './corruptValues';
 import { parseRecordList, writeJson } from './json';
 import { parseTapEntry } from './records';
-import { HISTORY_KEY_PREFIX, findKeys, getHistoryKey } from './storageKeys';
+import {
+  HISTORY_KEY_PREFIX,
+  findKeys,
+  getHistoryKey,
+  removeKeys,
+} from './storageKeys';
 import { tryWrite } from './tryWrite';
 
 /**
@@ -63,6 +68,11 @@ export function createHistoryStore(store, hasLastTap) {
       for (const storedKey of [key, ...findCorruptCopyKeys(store, key)]) {
         store.removeItem(storedKey);
       }
+    },
+
+    removeAllHistories() {
+      cache.clear();
+      removeKeys(store, HISTORY_KEY_PREFIX);
     },
   };
 }

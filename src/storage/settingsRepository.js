@@ -1,10 +1,8 @@
 import { DIRECTION_RESTART_KEY } from './storageKeys';
-import { toSaveResult, tryWrite } from './tryWrite';
+import { toSaveResult } from './tryWrite';
 
 export function createSettingsRepository(database, { keyValueStore }) {
-  function isWritable() {
-    return database.state.getValue().status !== 'newerVersion';
-  }
+  const { runWrite } = database;
 
   function getRestartDirection() {
     return keyValueStore.getItem(DIRECTION_RESTART_KEY);
@@ -13,7 +11,7 @@ export function createSettingsRepository(database, { keyValueStore }) {
   return {
     updateSettings(changes) {
       const settings = { ...database.state.getValue().settings, ...changes };
-      return toSaveResult(tryWrite(() => database.writeSettings(settings)));
+      return toSaveResult(runWrite(() => database.writeSettings(settings)));
     },
 
     /**
@@ -21,13 +19,12 @@ export function createSettingsRepository(database, { keyValueStore }) {
      * is already recorded or cannot be: restarting then could loop forever.
      */
     claimDirectionRestart: direction =>
-      isWritable() &&
       getRestartDirection() !== direction &&
-      tryWrite(() => keyValueStore.setItem(DIRECTION_RESTART_KEY, direction)),
+      runWrite(() => keyValueStore.setItem(DIRECTION_RESTART_KEY, direction)),
 
     clearDirectionRestart() {
-      if (isWritable() && getRestartDirection() !== null) {
-        tryWrite(() => keyValueStore.removeItem(DIRECTION_RESTART_KEY));
+      if (getRestartDirection() !== null) {
+        runWrite(() => keyValueStore.removeItem(DIRECTION_RESTART_KEY));
       }
     },
   };

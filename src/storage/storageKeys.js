@@ -12,3 +12,7 @@ export function getHistoryKey(tagId) {
 export function findKeys(store, prefix) {
   return store.getAllKeys().filter(key => key.startsWith(prefix));
 }
+
+export function removeKeys(store, prefix) {
+  findKeys(store, prefix).forEach(key => store.removeItem(key));
+}

@@ -1,7 +1,7 @@
 import { toTimestamp } from '../domain/timestamp';
 import { ALL_DATA_ID } from './database';
 import { parseTag } from './records';
-import { toSaveResult, tryWrite } from './tryWrite';
+import { toSaveResult } from './tryWrite';
 
 export function createTagRepository(database, { clock, createId }) {
   /** Returns status 'saved', 'saveFailed', or 'duplicate' with the uid's tag. */
@@ -17,7 +17,8 @@ export function createTagRepository(database, { clock, createId }) {
     const tags = database.findTag(tag.id)
       ? database.getTags().map(other => (other.id === tag.id ? tag : other))
       : [...database.getTags(), tag];
-    return { ...toSaveResult(tryWrite(() => database.writeTags(tags))), tag };
+    const isSaved = database.runWrite(() => database.writeTags(tags));
+    return { ...toSaveResult(isSaved), tag };
   }
 
   function updateTag(tagId, changes) {
@@ -52,12 +53,10 @@ export function createTagRepository(database, { clock, createId }) {
     },
 
     deleteAllData() {
-      const tagIds = database.getTags().map(tag => tag.id);
-      const historyTagIds = database.histories.getStoredTagIds();
       // With no tags to delete, storing ALL_DATA_ID is itself the commit.
-      const isEmpty = database.isReady() && tagIds.length === 0;
+      const isEmpty = database.isReady() && database.getTags().length === 0;
       return toSaveResult(
-        database.runMutation([...tagIds, ...historyTagIds, ALL_DATA_ID], () => {
+        database.runMutation([ALL_DATA_ID], () => {
           if (!isEmpty) {
             database.writeTags([]);
           }
