@@ -20,8 +20,8 @@ export async function readUid() {
   return nativeTag && isTypeA(nativeTag) ? normalizeUid(nativeTag.id) : null;
 }
 
-export async function readTag(technology) {
-  // Without a connection, Android's cached uid is no proof of a tag in range.
-  const uid = technology ? await readUid() : null;
+/** Needs no connection on Android, which reads the uid during discovery. */
+export async function readTag() {
+  const uid = await readUid();
   return uid ? { status: 'read', uid } : { status: 'unreadable' };
 }

@@ -2,7 +2,6 @@ import { NfcError } from 'react-native-nfc-manager';
 import { MINUTE_MS } from '../../constants/time';
 import { nativeSession } from './nativeSession';
 import { queryStatus, subscribe } from './status';
-import { enqueueTask } from './taskQueue';
 
 const SESSION_TIMEOUT_MS = MINUTE_MS;
 
@@ -15,6 +14,16 @@ const STATUS_BY_ERROR_CLASS = [
   [NfcError.TagResponseError, 'unreadable'],
   [NfcError.RetryExceeded, 'unreadable'],
 ];
+
+let lastSessionPromise = Promise.resolve();
+
+/**
+ * The native module holds one request at a time, and a request that is made
+ * while the previous session is closing never settles.
+ */
+function enqueueSession(runSession) {
+  lastSessionPromise = lastSessionPromise.then(runSession).catch(() => {});
+}
 
 function classifyError(error) {
   for (const [errorClass, status] of STATUS_BY_ERROR_CLASS) {
@@ -108,6 +117,6 @@ export function startSession({
     await nativeSession.closeSession(await feedbackPromise);
   }
 
-  enqueueTask(runNativeSession);
+  enqueueSession(runNativeSession);
   return () => interruptSession(null);
 }

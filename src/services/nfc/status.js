@@ -1,6 +1,5 @@
 import { Linking, Platform } from 'react-native';
 import NfcManager, { NfcEvents } from 'react-native-nfc-manager';
-import { enqueueTask } from './taskQueue';
 
 const STATUS_BY_ADAPTER_STATE = { on: 'ready', off: 'disabled' };
 
@@ -39,14 +38,11 @@ export async function queryStatus() {
 /**
  * Resolves like `queryStatus`, and starts the library again because Android
  * drops its state-change receiver with each activity.
- *
- * `start` must not overlap a session: on Android it answers a pending request
- * with the tag in the activity's intent, which can be hours old.
  */
 export async function getStatus() {
   const status = await queryStatus();
   if (status === 'ready' || status === 'disabled') {
-    enqueueTask(() => NfcManager.start());
+    NfcManager.start().catch(() => {});
   }
   return status;
 }

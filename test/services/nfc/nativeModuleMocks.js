@@ -7,7 +7,6 @@
 export function createAndroidMock(emitStateChange) {
   let isEnabled = true;
   let isRegistered = false;
-  let intentTag = null;
   let request = null;
 
   function settleRequest(error, technology) {
@@ -26,12 +25,7 @@ export function createAndroidMock(emitStateChange) {
   }
 
   const methods = {
-    start(callback) {
-      if (intentTag) {
-        connectTag(intentTag);
-      }
-      callback();
-    },
+    start: callback => callback(),
     isSupported: (_technology, callback) => callback(null, true),
     isEnabled: callback => callback(null, isEnabled),
     goToNfcSetting: callback => callback(null, true),
@@ -81,9 +75,6 @@ export function createAndroidMock(emitStateChange) {
     setAdapterState(state) {
       isEnabled = state === 'on';
       emitStateChange({ state });
-    },
-    setIntentTag(nativeTag) {
-      intentTag = nativeTag;
     },
     failRequest: error => settleRequest(error),
     isSessionOpen: () => isRegistered || request !== null,

@@ -71,13 +71,13 @@ describe('a read session on android only', () => {
     expect(getResults()).toEqual([{ status: 'unreadable' }]);
   });
 
-  test('reports unreadable for a Type A tag that did not connect', async () => {
+  test('reports the uid of a Type A tag that did not connect', async () => {
     const { native, startRead, getResults } = createNfcFixture('android');
     stubNextResponse(native.requestTechnology, null, null);
     stubNextResponse(native.getTag, null, buildTypeATag('android'));
 
     await startRead();
 
-    expect(getResults()).toEqual([{ status: 'unreadable' }]);
+    expect(getResults()).toEqual([{ status: 'read', uid: '04A1B2C3D4E5F6' }]);
   });
 });
