@@ -31,6 +31,13 @@ describe('Info.plist', () => {
     expect(usageKeys).toEqual(['NFCReaderUsageDescription']);
   });
 
+  test('selects the NDEF application, without which iOS ignores ISO 7816 tags', () => {
+    const applicationIds =
+      info['com.apple.developer.nfc.readersession.iso7816.select-identifiers'];
+
+    expect(applicationIds).toEqual(['D2760000850101']);
+  });
+
   test.each([
     ['UILaunchStoryboardName', 'LaunchScreen'],
     ['UIRequiredDeviceCapabilities', ['arm64']],

@@ -1,16 +1,20 @@
 import NfcManager, { NfcTech } from 'react-native-nfc-manager';
 import { normalizeUid } from '../../domain/uid';
 
-// On iOS, Ndef matches every tag. Without it, a tag that is not Type A is
+// On iOS, Ndef matches every tag. Without it, a tag that is not MIFARE is
 // ignored until the timeout.
 export const READ_TECHNOLOGIES = [NfcTech.NfcA, NfcTech.Ndef];
 
 const ANDROID_TYPE_A_CLASS = 'android.nfc.tech.NfcA';
 
-function isTypeA(nativeTag) {
+/** iOS reports one `tech`; Android reports a list of `techTypes`. */
+function isTypeA({ tech, techTypes, applicationData }) {
+  if (tech === NfcTech.IsoDep) {
+    // An ISO 7816 tag is Type A or B, and only Type B has application data.
+    return !applicationData?.length;
+  }
   return (
-    nativeTag.tech === NfcTech.MifareIOS ||
-    nativeTag.techTypes?.includes(ANDROID_TYPE_A_CLASS)
+    tech === NfcTech.MifareIOS || techTypes?.includes(ANDROID_TYPE_A_CLASS)
   );
 }
 

@@ -81,3 +81,27 @@ describe('a read session on android only', () => {
     expect(getResults()).toEqual([{ status: 'read', uid: '04A1B2C3D4E5F6' }]);
   });
 });
+
+describe('a read session on ios only', () => {
+  test('reports the uid of a Type A ISO 7816 tag', async () => {
+    const { startRead, presentTag, getResults } = createNfcFixture('ios');
+    await startRead();
+
+    await presentTag({ id: '1A2B3C4D', tech: 'IsoDep', historicalBytes: [] });
+
+    expect(getResults()).toEqual([{ status: 'read', uid: '1A2B3C4D' }]);
+  });
+
+  test('reports unreadable for a Type B ISO 7816 tag', async () => {
+    const { startRead, presentTag, getResults } = createNfcFixture('ios');
+    await startRead();
+
+    await presentTag({
+      id: '1A2B3C4D',
+      tech: 'IsoDep',
+      applicationData: [0, 0, 0, 0],
+    });
+
+    expect(getResults()).toEqual([{ status: 'unreadable' }]);
+  });
+});
