@@ -5,7 +5,24 @@ import 'moment/locale/hi';
 import 'moment/locale/ja';
 import 'moment/locale/zh-cn';
 
-// Importing a locale file also makes it moment's global locale.
+// moment's Spanish locale has no meridiem and falls back to "AM" and "PM".
+moment.updateLocale('es', {
+  meridiem: hour => (hour < 12 ? 'a.\u00A0m.' : 'p.\u00A0m.'),
+});
+
+// moment misspells Thursday, and uses older month spellings after a day number.
+moment.updateLocale('hi', {
+  months: moment.localeData('hi').months(),
+  weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार'.split(' '),
+});
+
+// The Japanese 12-hour clock runs from 0 to 11, for which moment has no token.
+moment.updateLocale('ja', {
+  postformat: text =>
+    text.replace('午前12:', '午前0:').replace('午後12:', '午後0:'),
+});
+
+// Importing or updating a locale also makes it moment's global locale.
 moment.locale('en');
 
 /** The moment locale and format patterns of each language. */
@@ -44,8 +61,8 @@ export const LOCALES = {
   },
   hi: {
     momentLocale: 'hi',
-    date: 'D MMM YYYY',
-    monthDay: 'D MMM',
+    date: 'D MMMM YYYY',
+    monthDay: 'D MMMM',
     monthYear: 'MMMM YYYY',
     time12: 'A h:mm',
     dateTimeSeparator: ', ',
