@@ -1,5 +1,4 @@
 import './global.css';
-
 import AppProviders from './src/context/AppProviders';
 import AppShell from './src/stacks/AppShell';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import AppText from './AppText';
 
 const Headline = ({ title, body }) => (
-  <View className="gap-1.5">
+  <View className="max-w-[316px] gap-1.5 self-center">
     <AppText
       role="heading"
       className="text-center text-header font-bold text-foreground"

@@ -15,9 +15,13 @@ const BackButton = () => {
 };
 
 /** Replaces the native header, whose iOS chevron ignores a direction restart. */
-const ScreenHeader = ({ title, startAction = <BackButton />, endAction }) => (
-  <View className="flex-row items-center gap-3 px-4 pb-2">
-    <View className="min-w-11 grow items-start">{startAction}</View>
+const ScreenHeader = ({
+  title,
+  startAction = <BackButton />,
+  endAction = <View className="w-11" />,
+}) => (
+  <View className="flex-row items-center gap-1.5 px-4 pb-2">
+    <View className="grow items-start">{startAction}</View>
     <AppText
       role="heading"
       numberOfLines={3}
@@ -25,7 +29,7 @@ const ScreenHeader = ({ title, startAction = <BackButton />, endAction }) => (
     >
       {title}
     </AppText>
-    <View className="min-w-11 grow items-end">{endAction}</View>
+    <View className="grow items-end">{endAction}</View>
   </View>
 );
 

@@ -25,7 +25,9 @@ export function formatThreshold(t, thresholdHours, width) {
 export function describeTag(t, tag, nowMs) {
   const status = getTagStatus(tag, nowMs);
   const elapsedMs = getElapsedMs(tag, nowMs);
-  const remainingMs = Math.max(getRemainingMs(tag, nowMs) ?? 0, MINUTE_MS);
+  // Elapsed minutes round down, so these round up and the two add up.
+  const remainingMs =
+    Math.ceil((getRemainingMs(tag, nowMs) ?? 0) / MINUTE_MS) * MINUTE_MS;
   return {
     isOverdue: isOverdue(tag, nowMs),
     isInFuture: status === 'future',

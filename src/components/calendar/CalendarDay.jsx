@@ -36,7 +36,7 @@ const CalendarDay = ({ date, state, marking = {}, onPress }) => {
           >
             <AppText
               maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-              className={`text-center text-body ${state === 'today' ? 'font-bold' : 'font-medium'} ${shade.text}`}
+              className={`text-center text-body font-medium ${shade.text}`}
             >
               {formatNumber(date.day)}
             </AppText>

@@ -7,10 +7,14 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTimeout } from '../../hooks/useTimeout';
 import { useSheetMotion } from './useSheetMotion';
 
 /** The handle's row and the strip of scrim that stays visible above a sheet. */
 const TOP_CLEARANCE = 40;
+
+/** Longer than the interval between the two presses of a double press. */
+const SHEET_INPUT_DELAY_MS = 350;
 
 const BottomSheet = ({
   contentKey,
@@ -27,6 +31,14 @@ const BottomSheet = ({
   const isScrollable = contentHeight > maxHeight;
   const { dragGesture, scrimStyle, sheetStyle, handleSheetLayout } =
     useSheetMotion({ isOpen, isDismissible, isScrollable, onDismiss });
+
+  // The second press of a double press must not confirm or dismiss a new sheet.
+  const [interactiveKey, setInteractiveKey] = useState(null);
+  useTimeout(
+    () => setInteractiveKey(contentKey),
+    SHEET_INPUT_DELAY_MS,
+    contentKey,
+  );
 
   function handleTouchCapture() {
     onTouch();
@@ -66,6 +78,13 @@ const BottomSheet = ({
           </View>
         </Animated.View>
       </GestureDetector>
+      {interactiveKey !== contentKey && (
+        <View
+          testID="sheet-input-blocker"
+          className="absolute inset-0"
+          onStartShouldSetResponder={() => true}
+        />
+      )}
     </View>
   );
 };

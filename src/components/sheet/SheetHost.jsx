@@ -1,18 +1,17 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { TRANSITION_MS } from '../../constants/layout';
-import { useAppState } from '../../context/AppStateContext';
 import { useSheetStack, useTopSheet } from '../../context/SheetContext';
 import { useTimeout } from '../../hooks/useTimeout';
 import ThemeRoot from '../ThemeRoot';
 import BottomSheet from './BottomSheet';
+import { useAutoClose } from './useAutoClose';
 
 /** The app's only Modal: iOS cannot present one while another is closing. */
 const SheetHost = () => {
   const { closeSheet } = useSheetStack();
   const topSheet = useTopSheet();
-  const { isActive } = useAppState();
-  const [touchedSheet, setTouchedSheet] = useState(null);
+  const stopAutoClose = useAutoClose(topSheet);
   // Outlives `topSheet` by the closing animation.
   const [renderedSheet, setRenderedSheet] = useState(null);
   const isOpen = Boolean(topSheet?.content);
@@ -24,14 +23,6 @@ const SheetHost = () => {
     closeSheet(renderedSheet);
   }
 
-  // The app is inactive while the iOS NFC sheet covers a confirmation.
-  const isAutoClosing =
-    topSheet?.autoCloseMs && isActive && touchedSheet !== topSheet;
-  useTimeout(
-    handleClose,
-    isAutoClosing ? topSheet.autoCloseMs : null,
-    topSheet,
-  );
   useTimeout(
     () => setRenderedSheet(null),
     renderedSheet && !isOpen ? TRANSITION_MS : null,
@@ -59,7 +50,7 @@ const SheetHost = () => {
           isOpen={isOpen}
           isDismissible={!renderedSheet.isPersistent}
           onDismiss={handleClose}
-          onTouch={() => setTouchedSheet(renderedSheet)}
+          onTouch={stopAutoClose}
         >
           {renderedSheet.content}
         </BottomSheet>

@@ -74,7 +74,7 @@ export function useTapMessages() {
         name: tag.name,
         time: formatTime(tapEntry.at),
       }),
-      closeLabel: null,
+      closeLabel: t('common.done'),
       feedback: 'warning',
       autoCloseMs: CONFIRMATION_DURATION_MS,
     });

@@ -8,7 +8,7 @@ import { withRouteTag } from '../../components/withRouteTag';
 import { useIsNfcSupported } from '../../context/NfcStatusContext';
 import { useRepositories } from '../../context/StoreContext';
 import { useNavigateHome } from '../../hooks/useNavigateHome';
-import LinkStatusCard from './components/LinkStatusCard';
+import LinkSection from './components/LinkSection';
 import TagForm from './components/TagForm';
 import { useDeleteTag } from './useDeleteTag';
 import { useReplaceTag } from './useReplaceTag';
@@ -34,7 +34,7 @@ const EditTagScreen = ({ tag }) => {
 
   return (
     <TagForm title={t('tagEdit.editTitle')} form={form}>
-      <LinkStatusCard tag={tag} />
+      <LinkSection tag={tag} />
       <RowGroup>
         <ActionRow
           icon={faArrowsRotate}

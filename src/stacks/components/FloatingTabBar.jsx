@@ -36,7 +36,9 @@ const FloatingTabBar = ({ state, navigation }) => {
         style={useTheme().shadows.floating}
       />
       {renderTab('Tags', faTags, t('tabs.tags'))}
-      <ScanButton />
+      <View className="mx-6">
+        <ScanButton />
+      </View>
       {renderTab('Settings', faGear, t('tabs.settings'))}
     </View>
   );

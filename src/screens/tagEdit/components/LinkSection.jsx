@@ -2,10 +2,10 @@ import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import ActionRow from '../../../components/ActionRow';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import IconTile from '../../../components/IconTile';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
 import { useIsNfcSupported } from '../../../context/NfcStatusContext';
 import { useServices } from '../../../context/ServicesContext';
 import { buildTapLink } from '../../../domain/tapLink';
@@ -14,7 +14,7 @@ import { useWriteLink } from '../../scan/useWriteLink';
 const ShortcutsLink = ({ uid }) => {
   const { t } = useTranslation();
   return (
-    <View className="rounded-2xl bg-surfaceVariant px-3 py-2.5">
+    <View className="px-4 py-3">
       <AppText className="text-caption text-mutedForeground">
         {t('link.shortcutsLabel')}
       </AppText>
@@ -25,7 +25,7 @@ const ShortcutsLink = ({ uid }) => {
   );
 };
 
-const LinkStatusCard = ({ tag }) => {
+const LinkSection = ({ tag }) => {
   const { t } = useTranslation();
   const { platform } = useServices();
   const isNfcSupported = useIsNfcSupported();
@@ -33,31 +33,19 @@ const LinkStatusCard = ({ tag }) => {
   const { linkWritten } = tag;
 
   return (
-    <Card className="gap-3 p-4">
-      <View accessible className="flex-row items-center gap-3">
-        <IconTile
+    <Section title={t('link.title')}>
+      <RowGroup>
+        <ActionRow
           icon={linkWritten ? faLink : faLinkSlash}
-          tone={linkWritten ? 'accent' : 'neutral'}
+          label={t(linkWritten ? 'link.writeAgain' : 'link.write')}
+          hint={t(linkWritten ? 'link.statusWritten' : 'link.statusNotWritten')}
+          isDisabled={!isNfcSupported}
+          onPress={() => writeLink(tag)}
         />
-        <View className="flex-1">
-          <AppText className="text-label font-medium text-foreground">
-            {t('link.title')}
-          </AppText>
-          <AppText className="text-caption text-mutedForeground">
-            {t(linkWritten ? 'link.statusWritten' : 'link.statusNotWritten')}
-          </AppText>
-        </View>
-      </View>
-      {platform === 'ios' && <ShortcutsLink uid={tag.uid} />}
-      <Button
-        label={t(linkWritten ? 'link.writeAgain' : 'link.write')}
-        variant="tinted"
-        size="compact"
-        isDisabled={!isNfcSupported}
-        onPress={() => writeLink(tag)}
-      />
-    </Card>
+        {platform === 'ios' && <ShortcutsLink uid={tag.uid} />}
+      </RowGroup>
+    </Section>
   );
 };
 
-export default LinkStatusCard;
+export default LinkSection;
