@@ -68,6 +68,28 @@ export async function pressControl(name, role = 'button') {
   await advanceTime(0);
 }
 
+/** Delivers both presses before React renders the result of the first. */
+export function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  return act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export function pressAndroidBackInSheet() {
+  fireEvent(screen.getByTestId('sheet'), 'requestClose');
+  return finishTransition();
+}
+
+export function chooseBackup(text, buttonName = 'Restore from a backup') {
+  services.fileSystem.openTextFile.mockResolvedValue({
+    status: 'opened',
+    text,
+  });
+  return pressControl(buttonName);
+}
+
 export function presentTag(uid = UID) {
   return act(async () => services.nfc.tapUid(uid));
 }
