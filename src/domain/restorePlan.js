@@ -1,5 +1,10 @@
 import { getLastTapAt, mergeEntries } from './history';
 
+/** Ignores whether an accent is stored as a separate code point. */
+function hasSameName(firstTag, secondTag) {
+  return firstTag.name.normalize() === secondTag.name.normalize();
+}
+
 /**
  * Pairs each backup tag with the tag that receives its entries: the stored tag
  * with its id, else the one with its uid and name, else the backup tag itself.
@@ -7,22 +12,23 @@ import { getLastTapAt, mergeEntries } from './history';
 function matchTags(storedTags, backup) {
   const tagsById = new Map(storedTags.map(tag => [tag.id, tag]));
   const tagsByUid = new Map(storedTags.map(tag => [tag.uid, tag]));
-  const entriesByTargetTag = new Map();
+  const entryListsByTargetTag = new Map();
   const conflicts = [];
 
   for (const backupTag of backup.tags) {
     const idMatch = tagsById.get(backupTag.id);
     const uidMatch = tagsByUid.get(backupTag.uid);
-    if (!idMatch && uidMatch && uidMatch.name !== backupTag.name) {
+    if (!idMatch && uidMatch && !hasSameName(uidMatch, backupTag)) {
       conflicts.push({ backupTag, storedTag: uidMatch });
       continue;
     }
     const targetTag = idMatch ?? uidMatch ?? backupTag;
-    const tapEntries = backup.entriesByTagId.get(backupTag.id);
-    const matchedEntries = entriesByTargetTag.get(targetTag) ?? [];
-    entriesByTargetTag.set(targetTag, matchedEntries.concat(tapEntries));
+    entryListsByTargetTag.set(targetTag, [
+      ...(entryListsByTargetTag.get(targetTag) ?? []),
+      backup.entriesByTagId.get(backupTag.id),
+    ]);
   }
-  return { entriesByTargetTag, conflicts };
+  return { entryListsByTargetTag, conflicts };
 }
 
 /** Covers every tag: an earlier restore can have moved entries to another. */
@@ -34,31 +40,39 @@ function collectEntryIds(tags, readHistory) {
   return entryIds;
 }
 
+function assignTagId(tapEntry, tagId) {
+  return tapEntry.tagId === tagId ? tapEntry : { ...tapEntry, tagId };
+}
+
 /**
  * Computes what restoring `backup` adds. `changes` lists each tag that is new
  * or gains entries, with its merged history. `conflicts` lists each backup tag
  * that is skipped because its uid is stored under another name.
  */
 export function planRestore(storedTags, backup, readHistory) {
-  const { entriesByTargetTag, conflicts } = matchTags(storedTags, backup);
+  const { entryListsByTargetTag, conflicts } = matchTags(storedTags, backup);
   const storedEntryIds = collectEntryIds(storedTags, readHistory);
   const changes = [];
 
-  for (const [targetTag, tapEntries] of entriesByTargetTag) {
+  for (const [targetTag, entryLists] of entryListsByTargetTag) {
     const isNewTag = !storedTags.includes(targetTag);
-    const newEntries = tapEntries
-      .filter(tapEntry => !storedEntryIds.has(tapEntry.id))
-      .map(tapEntry => ({ ...tapEntry, tagId: targetTag.id }));
-    if (isNewTag || newEntries.length > 0) {
-      // A new tag has a stored history if recovery kept it.
-      const storedHistory = readHistory(targetTag.id);
-      const history = mergeEntries(storedHistory, newEntries);
+    // A new tag has a stored history if recovery kept it.
+    const storedHistory = readHistory(targetTag.id);
+    let history = storedHistory;
+    for (const tapEntries of entryLists) {
+      const newEntries = tapEntries
+        .filter(tapEntry => !storedEntryIds.has(tapEntry.id))
+        .map(tapEntry => assignTagId(tapEntry, targetTag.id));
+      history = mergeEntries(history, newEntries);
+    }
+    const addedEntryCount = history.length - storedHistory.length;
+    if (isNewTag || addedEntryCount > 0) {
       changes.push({
         tag: { ...targetTag, lastTapAt: getLastTapAt(history) },
         previousLastTapAt: isNewTag ? null : targetTag.lastTapAt,
         isNewTag,
         history,
-        addedEntryCount: history.length - storedHistory.length,
+        addedEntryCount,
       });
     }
   }

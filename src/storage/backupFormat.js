@@ -33,15 +33,17 @@ function parseRecords(tagValues, entryValues) {
   }
 
   const entriesByTagId = new Map(tags.map(tag => [tag.id, []]));
-  const entryIds = new Set();
+  const entryIdsByTagId = new Map(tags.map(tag => [tag.id, new Set()]));
+  let recordNumber = 0;
   for (const value of entryValues) {
+    recordNumber += 1;
     const tapEntry = parseTapEntry(value);
-    const tagEntries = entriesByTagId.get(tapEntry?.tagId);
-    if (!tagEntries || entryIds.has(tapEntry.id)) {
-      return { status: 'invalidEntry', recordNumber: entryIds.size + 1 };
+    const entryIds = entryIdsByTagId.get(tapEntry?.tagId);
+    if (!entryIds || entryIds.has(tapEntry.id)) {
+      return { status: 'invalidEntry', recordNumber };
     }
     entryIds.add(tapEntry.id);
-    tagEntries.push(tapEntry);
+    entriesByTagId.get(tapEntry.tagId).push(tapEntry);
   }
   return { status: 'valid', backup: { tags, entriesByTagId } };
 }
@@ -57,9 +59,6 @@ export function parseBackup(fileText) {
   if (text === '') {
     return { status: 'empty' };
   }
-  if (text.includes(REPLACEMENT_CHARACTER)) {
-    return { status: 'encoding' };
-  }
   const value = parseJson(text);
   if (value === undefined && text.startsWith('{')) {
     return { status: 'truncated' };
@@ -69,6 +68,9 @@ export function parseBackup(fileText) {
   }
   if (hasNewerSchemaVersion(value)) {
     return { status: 'newerVersion' };
+  }
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    return { status: 'encoding' };
   }
   const isComplete =
     value.schemaVersion === SCHEMA_VERSION &&

@@ -117,6 +117,14 @@ describe('a backup tag with a stored uid and another id', () => {
     });
   });
 
+  test('with the same name in decomposed Unicode is no conflict', () => {
+    storage = openWithTags({ name: 'Jard\u00EDn' });
+
+    const plan = previewTags({ id: 'tag-9', name: 'Jardi\u0301n' });
+
+    expect(plan.conflicts).toEqual([]);
+  });
+
   test('with another name is skipped as a conflict', () => {
     const plan = previewTags(
       { ...MEDICINE_ON_OTHER_PHONE, name: 'Vitamins' },
