@@ -11,7 +11,7 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { ...colors, transparent: 'transparent' },
-    fontFamily: { sans: ['"Reddit Sans"', 'sans-serif'] },
+
     // Line heights of about 1.5 leave room for Devanagari and Arabic marks.
     fontSize: {
       title: ['30px', '44px'],
@@ -25,6 +25,8 @@ module.exports = {
       input: '17px',
     },
     extend: {
+      // NativeWind's preset extends `sans`, which would win over `theme.fontFamily`.
+      fontFamily: { sans: ['"Reddit Sans"', 'sans-serif'] },
       borderRadius: { card: '20px', hero: '24px', sheet: '32px' },
     },
   },
