@@ -1,11 +1,26 @@
 import { View } from 'react-native';
+import { useBreakpoints } from '../hooks/useBreakpoints';
 import AppText from './AppText';
 
-const Figure = ({ value, label }) => (
-  <View testID="figure" accessible className="px-3.5 py-3.5">
-    <AppText className="text-header font-bold text-foreground">{value}</AppText>
-    <AppText className="text-caption text-mutedForeground">{label}</AppText>
-  </View>
-);
+const SIZES = {
+  regular: { padding: 'p-3.5', value: 'text-header', label: 'text-caption' },
+  narrow: { padding: 'px-2 py-3', value: 'text-label', label: 'text-badge' },
+};
+
+const Figure = ({ value, label }) => {
+  const size = useBreakpoints().isNarrow ? SIZES.narrow : SIZES.regular;
+  return (
+    <View testID="figure" accessible className={`items-center ${size.padding}`}>
+      <AppText
+        className={`text-center font-bold text-foreground ${size.value}`}
+      >
+        {value}
+      </AppText>
+      <AppText className={`text-center text-mutedForeground ${size.label}`}>
+        {label}
+      </AppText>
+    </View>
+  );
+};
 
 export default Figure;

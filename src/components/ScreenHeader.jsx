@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LONG_NAME_LENGTH } from '../constants/layout';
 import { useGoBack } from '../hooks/useGoBack';
 import AppText from './AppText';
 import Chevron from './Chevron';
@@ -24,8 +25,8 @@ const ScreenHeader = ({
     <View className="grow items-start">{startAction}</View>
     <AppText
       role="heading"
-      numberOfLines={3}
-      className="shrink text-center text-header font-bold text-foreground"
+      numberOfLines={4}
+      className={`shrink text-center font-bold text-foreground ${title.length > LONG_NAME_LENGTH ? 'text-label' : 'text-header'}`}
     >
       {title}
     </AppText>

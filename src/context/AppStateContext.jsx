@@ -17,6 +17,8 @@ export const AppStateProvider = ({ children }) => {
     const subscription = AppState.addEventListener('change', nextAppState =>
       setAppState(describeAppState(nextAppState)),
     );
+    // The state can change between the first render and the subscription.
+    setAppState(describeAppState(AppState.currentState));
     return () => subscription.remove();
   }, []);
 

@@ -11,6 +11,7 @@ const SheetContext = createContext(null);
 function createSheetStack() {
   const stack = createObservable([]);
   let lastSheetId = 0;
+  let isSystemDialogOpen = false;
 
   function getTopSheet() {
     return stack.getValue()[0];
@@ -29,6 +30,7 @@ function createSheetStack() {
   /**
    * Replaces the top sheet and returns the new one. Options:
    * - `content`: the element to show, or null while the system shows its own.
+   * - `actions`: the props of buttons that stay in view below the content.
    * - `autoCloseMs`: closes the sheet after this time unless it is touched.
    * - `isPersistent`: a later sheet covers this one instead of replacing it.
    * - `onClose`: called once, however the sheet closes.
@@ -45,7 +47,20 @@ function createSheetStack() {
     return sheet;
   }
 
-  return { subscribe: stack.subscribe, getTopSheet, showSheet, closeSheet };
+  /** iOS cannot present a Modal over a system dialog, so sheets wait for it. */
+  function setSystemDialogOpen(isOpen) {
+    isSystemDialogOpen = isOpen;
+    stack.setValue(stack.getValue());
+  }
+
+  return {
+    subscribe: stack.subscribe,
+    getTopSheet,
+    getVisibleSheet: () => (isSystemDialogOpen ? undefined : getTopSheet()),
+    showSheet,
+    closeSheet,
+    setSystemDialogOpen,
+  };
 }
 
 export const SheetProvider = ({ children }) => {
@@ -57,7 +72,7 @@ export function useSheetStack() {
   return useContext(SheetContext);
 }
 
-export function useTopSheet() {
-  const { subscribe, getTopSheet } = useSheetStack();
-  return useSyncExternalStore(subscribe, getTopSheet);
+export function useVisibleSheet() {
+  const { subscribe, getVisibleSheet } = useSheetStack();
+  return useSyncExternalStore(subscribe, getVisibleSheet);
 }

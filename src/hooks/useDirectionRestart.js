@@ -3,7 +3,7 @@ import { LANGUAGES } from '../constants/languages';
 import { useAppState } from '../context/AppStateContext';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
-import { useTopSheet } from '../context/SheetContext';
+import { useVisibleSheet } from '../context/SheetContext';
 import { useRepositories } from '../context/StoreContext';
 import { useTimeout } from './useTimeout';
 
@@ -20,7 +20,7 @@ export function useDirectionRestart({ isInitialUrlPending }) {
   const { settingsRepository } = useRepositories();
   const { language, isRtl: isLayoutRtl } = useLocale();
   const { isActive } = useAppState();
-  const topSheet = useTopSheet();
+  const visibleSheet = useVisibleSheet();
   const isLanguageRtl = LANGUAGES[language].isRtl;
   const isMismatch = isLanguageRtl !== isLayoutRtl;
 
@@ -40,6 +40,6 @@ export function useDirectionRestart({ isInitialUrlPending }) {
   }
 
   const isRestartDue =
-    isMismatch && isActive && !isInitialUrlPending && !topSheet;
+    isMismatch && isActive && !isInitialUrlPending && !visibleSheet;
   useTimeout(restartOnce, isRestartDue ? RESTART_DELAY_MS : null);
 }

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import ar from '../../src/localization/ar.json';
 import en from '../../src/localization/en.json';
 import {
+  advanceTime,
   chooseBackup,
   launchApp,
+  openUrl,
   pressControl,
   pressTwice,
 } from '../support/appDriver';
@@ -90,6 +92,21 @@ describe('in Settings', () => {
     await pressControl('Restore from a backup');
 
     expect(screen.queryByTestId('sheet')).toBeNull();
+  });
+
+  test("a link's confirmation waits for an open file dialog", async () => {
+    fileSystem.openTextFile.mockReturnValue(
+      new Promise(resolve =>
+        setTimeout(resolve, 5000, { status: 'cancelled' }),
+      ),
+    );
+    await pressControl('Restore from a backup');
+    await openUrl();
+
+    await advanceTime(4000);
+    expect(screen.queryByTestId('sheet')).toBeNull();
+    await advanceTime(1000);
+    expect(screen.getByText('Logged: Take medicine')).toBeOnTheScreen();
   });
 
   test('a file over 100 MB is refused', async () => {

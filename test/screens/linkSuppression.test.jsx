@@ -108,3 +108,18 @@ test('a sheet left open in the background does not discard a later tap', async (
 
   expect(readStoredHistory()).toHaveLength(1);
 });
+
+test('a write prompt that times out on return does not discard a tap', async () => {
+  const { nfc } = await launchWithTags({});
+  await openDetail();
+  await pressControl('Enable tap without opening app');
+  await setAppState('background');
+  await advanceTime(MINUTE_MS);
+  await setAppState('active');
+  nfc.failNext('cancel');
+  await advanceTime(1000);
+
+  await openUrl();
+
+  expect(readStoredHistory()).toHaveLength(1);
+});

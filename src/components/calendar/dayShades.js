@@ -1,7 +1,7 @@
 /** Indexed by tap count: none, one, two or more. */
 const DAY_SHADES = [
   { background: 'bg-transparent', text: 'text-foreground' },
-  { background: 'bg-accentTint', text: 'text-accent' },
+  { background: 'border border-accent bg-accentTint', text: 'text-accent' },
   { background: 'bg-accent', text: 'text-onAccent' },
 ];
 

@@ -2,14 +2,14 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import AppText from '../AppText';
 import SwipeToDelete from './SwipeToDelete';
 
 const HistoryRow = ({ tapEntry, onDelete, ...swipeProps }) => {
   const { t } = useTranslation();
   const { formatWeekday, formatDate, formatTime } = useLocale();
-  const isLargeText = useIsLargeText();
+  const { isLargeText } = useBreakpoints();
   const heightRef = useRef(0);
   const weekday = formatWeekday(tapEntry.at);
   const date = formatDate(tapEntry.at);

@@ -8,16 +8,18 @@ import {
 } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTimeout } from '../../hooks/useTimeout';
+import ButtonColumn from '../ButtonColumn';
 import { useSheetMotion } from './useSheetMotion';
 
-/** The handle's row and the strip of scrim that stays visible above a sheet. */
-const TOP_CLEARANCE = 40;
+/** The strip of scrim that stays visible above a sheet. */
+const TOP_CLEARANCE = 16;
 
 /** Longer than the interval between the two presses of a double press. */
 const SHEET_INPUT_DELAY_MS = 350;
 
 const BottomSheet = ({
   contentKey,
+  actions,
   isOpen,
   isDismissible,
   onDismiss,
@@ -28,7 +30,8 @@ const BottomSheet = ({
   const maxHeight =
     useSafeAreaFrame().height - useSafeAreaInsets().top - TOP_CLEARANCE;
   const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight > maxHeight;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isScrollable = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   const { dragGesture, scrimStyle, sheetStyle, handleSheetLayout } =
     useSheetMotion({ isOpen, isDismissible, isScrollable, onDismiss });
 
@@ -64,17 +67,26 @@ const BottomSheet = ({
             onAccessibilityEscape={onDismiss}
             onStartShouldSetResponderCapture={handleTouchCapture}
             className="rounded-t-sheet bg-surface"
+            style={{ maxHeight, paddingBottom }}
           >
             <View className="my-2.5 h-1 w-10 self-center rounded-full bg-divider" />
             <ScrollView
               key={contentKey}
-              style={{ maxHeight }}
-              contentContainerStyle={{ paddingBottom }}
+              onLayout={event =>
+                setViewportHeight(event.nativeEvent.layout.height)
+              }
               scrollEnabled={isScrollable}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
             >
-              <View className="px-6 pt-3">{children}</View>
+              <View className="px-6 pb-2 pt-3">{children}</View>
             </ScrollView>
+            {actions && (
+              <View
+                className={`border-t px-6 pt-3 ${isScrollable ? 'border-divider' : 'border-transparent'}`}
+              >
+                <ButtonColumn actions={actions} />
+              </View>
+            )}
           </View>
         </Animated.View>
       </GestureDetector>

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { TRANSITION_MS } from '../../constants/layout';
-import { useSheetStack, useTopSheet } from '../../context/SheetContext';
+import { useSheetStack, useVisibleSheet } from '../../context/SheetContext';
 import { useTimeout } from '../../hooks/useTimeout';
 import ThemeRoot from '../ThemeRoot';
 import BottomSheet from './BottomSheet';
@@ -10,13 +10,13 @@ import { useAutoClose } from './useAutoClose';
 /** The app's only Modal: iOS cannot present one while another is closing. */
 const SheetHost = () => {
   const { closeSheet } = useSheetStack();
-  const topSheet = useTopSheet();
-  const stopAutoClose = useAutoClose(topSheet);
-  // Outlives `topSheet` by the closing animation.
+  const visibleSheet = useVisibleSheet();
+  const stopAutoClose = useAutoClose(visibleSheet);
+  // Outlives `visibleSheet` by the closing animation.
   const [renderedSheet, setRenderedSheet] = useState(null);
-  const isOpen = Boolean(topSheet?.content);
-  if (isOpen && topSheet !== renderedSheet) {
-    setRenderedSheet(topSheet);
+  const isOpen = Boolean(visibleSheet?.content);
+  if (isOpen && visibleSheet !== renderedSheet) {
+    setRenderedSheet(visibleSheet);
   }
 
   function handleClose() {
@@ -47,6 +47,7 @@ const SheetHost = () => {
       <ThemeRoot>
         <BottomSheet
           contentKey={renderedSheet.id}
+          actions={renderedSheet.actions}
           isOpen={isOpen}
           isDismissible={!renderedSheet.isPersistent}
           onDismiss={handleClose}

@@ -48,14 +48,11 @@ export function useMessageSheet() {
     const sheet = showSheet({
       ...sheetOptions,
       content: (
-        <Message
-          illustration={illustration}
-          title={title}
-          body={body}
-          details={details}
-          actions={actions}
-        />
+        <Message illustration={illustration} title={title} body={body}>
+          {details}
+        </Message>
       ),
+      actions,
     });
     if (feedback) {
       haptics.playFeedback(feedback);

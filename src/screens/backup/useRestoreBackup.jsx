@@ -12,7 +12,7 @@ import {
   parseBackup,
 } from '../../storage/backupFormat';
 import RestoreSummary from './components/RestoreSummary';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useFileDialogTask } from './useFileDialogTask';
 
 /** Returns `[restoreBackup, isOpening]`: choose a file, preview it, merge it. */
 export function useRestoreBackup() {
@@ -86,7 +86,7 @@ export function useRestoreBackup() {
     }
   }
 
-  return useExclusiveTask(async () => {
+  return useFileDialogTask(async () => {
     const file = await fileSystem.openTextFile({
       maxByteCount: MAX_BACKUP_BYTE_COUNT,
     });

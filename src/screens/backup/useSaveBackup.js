@@ -3,7 +3,7 @@ import { useMessageSheet } from '../../components/sheet/useMessageSheet';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbarController } from '../../context/SnackbarContext';
 import { useRepositories } from '../../context/StoreContext';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useFileDialogTask } from './useFileDialogTask';
 
 /** Returns `[saveBackup, isSaving]`. */
 export function useSaveBackup() {
@@ -22,7 +22,7 @@ export function useSaveBackup() {
     });
   }
 
-  return useExclusiveTask(async () => {
+  return useFileDialogTask(async () => {
     const { fileName, text, exportedAt } = backupRepository.createBackupFile();
     const { status } = await fileSystem.saveTextFile({ fileName, text });
     if (status === 'saved') {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../components/Button';
+import ButtonColumn from '../../components/ButtonColumn';
 import MonthCalendar from '../../components/calendar/MonthCalendar';
 import FieldError from '../../components/FieldError';
 import Headline from '../../components/Headline';
@@ -40,14 +40,12 @@ const LogEarlierSheet = ({ tag, initialDayKey, onConfirm, onCancel }) => {
       {form.hasFutureError && (
         <FieldError message={t('logEarlier.futureError')} />
       )}
-      <View className="gap-2.5 pt-1">
-        <Button label={t('logEarlier.confirm')} onPress={form.submitForm} />
-        <Button
-          label={t('common.cancel')}
-          variant="neutral"
-          onPress={onCancel}
-        />
-      </View>
+      <ButtonColumn
+        actions={[
+          { label: t('logEarlier.confirm'), onPress: form.submitForm },
+          { label: t('common.cancel'), variant: 'neutral', onPress: onCancel },
+        ]}
+      />
     </View>
   );
 };

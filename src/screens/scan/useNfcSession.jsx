@@ -59,8 +59,6 @@ export function useNfcSession() {
 
     function showResult(result) {
       switch (result.status) {
-        case 'cancelled':
-          return undefined;
         case 'disabled':
           return showDisabledMessage();
         case 'unreadable':
@@ -73,6 +71,9 @@ export function useNfcSession() {
 
     function handleResult(result) {
       closeSheet(sheet);
+      if (result.status === 'cancelled') {
+        return undefined;
+      }
       const systemMessage = showResult(result);
       suppressLinks(result);
       return systemMessage;
@@ -93,9 +94,9 @@ export function useNfcSession() {
           illustration={<ScanIllustration isPulsing />}
           title={title}
           body={body}
-          actions={[cancelAction]}
         />
       ),
+      actions: [cancelAction],
       onClose: cancelSession,
       data: { isNfcSession: true },
     });

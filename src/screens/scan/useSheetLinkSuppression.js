@@ -12,7 +12,7 @@ export function useSheetLinkSuppression() {
   return function suppressDuringSheet(uid) {
     const sheet = getTopSheet();
     const releaseSuppression = linkSuppression.suppressUid(uid);
-    // A cancelled session leaves no sheet of its own, only the grace period.
+    // A result that opens a form has no sheet of its own, only the grace period.
     if (!sheet || sheet.isPersistent) {
       releaseSuppression();
       return;

@@ -9,7 +9,7 @@ import TagAvatar from '../../../components/TagAvatar';
 import { useCurrentTimeMs } from '../../../context/CurrentTimeContext';
 import { useLocale } from '../../../context/LocaleContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import {
   describeTag,
   formatThreshold,
@@ -21,7 +21,7 @@ const TagSummaryCard = ({ tag }) => {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDateTime } = useLocale();
-  const isLargeText = useIsLargeText();
+  const { isNarrow, isLargeText } = useBreakpoints();
   const logTap = useLogTap();
   const { isOverdue, progressPercent, elapsedText } = describeTag(
     t,
@@ -34,11 +34,11 @@ const TagSummaryCard = ({ tag }) => {
   }
 
   return (
-    <Card isHero className="gap-4 p-[18px]">
-      <View className={`gap-4 ${isLargeText ? '' : 'flex-row items-center'}`}>
+    <Card isHero className="gap-4 p-4">
+      <View className={`gap-3.5 ${isLargeText ? '' : 'flex-row items-center'}`}>
         <TagAvatar
           icon={tag.icon}
-          size={84}
+          size={isNarrow ? 56 : 84}
           progressPercent={progressPercent}
         />
         <View accessible className="shrink">

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import Button from '../../../components/Button';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useGoBack } from '../../../hooks/useGoBack';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 
 /** A spacer as wide as Cancel centres the title, unless the text needs the room. */
 const FormHeader = ({ title }) => {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const isLargeText = useIsLargeText();
+  const { isNarrow } = useBreakpoints();
   const [cancelWidth, setCancelWidth] = useState(0);
   return (
     <ScreenHeader
@@ -27,7 +27,7 @@ const FormHeader = ({ title }) => {
           />
         </View>
       }
-      endAction={!isLargeText && <View style={{ width: cancelWidth }} />}
+      endAction={isNarrow ? undefined : <View style={{ width: cancelWidth }} />}
     />
   );
 };

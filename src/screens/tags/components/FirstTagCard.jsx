@@ -8,7 +8,7 @@ import Headline from '../../../components/Headline';
 import Icon from '../../../components/Icon';
 import ScanIllustration from '../../../components/ScanIllustration';
 import { useLocale } from '../../../context/LocaleContext';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import AddTagButton from './AddTagButton';
 
 const STEP_KEYS = ['tags.empty.stick', 'tags.empty.add', 'tags.empty.hold'];
@@ -26,11 +26,11 @@ const Step = ({ number, text }) => (
 
 const FirstTagCard = () => {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
+  const { isShort } = useBreakpoints();
   return (
     <>
-      <Card isHero className={isShortScreen ? 'gap-3 p-4' : 'gap-5 px-6 py-7'}>
-        {!isShortScreen && (
+      <Card isHero className={isShort ? 'gap-3 p-4' : 'gap-5 px-6 py-7'}>
+        {!isShort && (
           <View className="items-center">
             <ScanIllustration />
           </View>

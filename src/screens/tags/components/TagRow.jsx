@@ -6,7 +6,8 @@ import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import ScalePressable from '../../../components/ScalePressable';
 import TagAvatar from '../../../components/TagAvatar';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { LONG_NAME_LENGTH } from '../../../constants/layout';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { formatThreshold } from '../../../localization/describeTag';
 import ReorderTransition from './ReorderTransition';
 
@@ -23,7 +24,9 @@ const TagRow = ({
   statusSentence,
 }) => {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const { isNarrow, isLargeText } = useBreakpoints();
+  const isStacked =
+    isLargeText || (isNarrow && tag.name.length > LONG_NAME_LENGTH);
   return (
     <ReorderTransition itemId={tag.id} index={index}>
       <ScalePressable
@@ -38,24 +41,24 @@ const TagRow = ({
             size={52}
             progressPercent={progressPercent}
           />
-          <View
-            className={`flex-1 gap-x-2 ${isLargeText ? '' : 'flex-row items-center'}`}
-          >
-            <View className={isLargeText ? '' : 'flex-1'}>
-              <AppText className="text-label font-medium text-foreground">
+          <View className="flex-1">
+            <View
+              className={
+                isStacked ? '' : 'flex-row items-end justify-between gap-2'
+              }
+            >
+              <AppText className="shrink text-label font-medium text-foreground">
                 {tag.name}
               </AppText>
-              <AppText className="text-caption text-mutedForeground">
-                {formatThreshold(t, tag.thresholdHours, 'long')}
-              </AppText>
-            </View>
-            <View
-              className={isLargeText ? 'items-start' : 'max-w-[60%] items-end'}
-            >
               <AppText
-                className={`text-figure font-bold ${isOverdue ? 'text-error' : 'text-foreground'}`}
+                className={`shrink-0 text-figure font-bold ${isOverdue ? 'text-error' : 'text-foreground'}`}
               >
                 {elapsedText}
+              </AppText>
+            </View>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <AppText className="shrink text-caption text-mutedForeground">
+                {formatThreshold(t, tag.thresholdHours, 'long')}
               </AppText>
               {isOverdue && (
                 <Badge label={t('tagStatus.overdue')} tone="error" />
