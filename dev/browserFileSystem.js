@@ -26,8 +26,12 @@ export const browserFileSystem = {
     if (!file) {
       return { status: 'cancelled' };
     }
-    return file.size > maxByteCount
-      ? { status: 'tooLarge' }
-      : { status: 'opened', text: await file.text() };
+    if (file.size > maxByteCount) {
+      return { status: 'tooLarge' };
+    }
+    return file.text().then(
+      text => ({ status: 'opened', text }),
+      () => ({ status: 'error' }),
+    );
   },
 };

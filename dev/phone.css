@@ -16,6 +16,26 @@
   src: url('../assets/fonts/RedditSans-Bold.ttf');
 }
 
+/* A phone's Arabic system font, in place of the desktop's fallback. */
+@font-face {
+  font-family: 'Reddit Sans';
+  font-weight: 400;
+  unicode-range: U+0600-06FF;
+  src: local('Noto Sans Arabic Regular');
+}
+@font-face {
+  font-family: 'Reddit Sans';
+  font-weight: 500;
+  unicode-range: U+0600-06FF;
+  src: local('Noto Sans Arabic Regular');
+}
+@font-face {
+  font-family: 'Reddit Sans';
+  font-weight: 700;
+  unicode-range: U+0600-06FF;
+  src: local('Noto Sans Arabic Bold');
+}
+
 body {
   overflow: hidden;
   background: #d9dbd6;

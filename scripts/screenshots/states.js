@@ -1,6 +1,7 @@
 const {
   callFake,
   chooseBackup,
+  failFileReads,
   fillField,
   inflateFileSizes,
   openFirstTag,
@@ -117,12 +118,13 @@ module.exports = {
   'restore-result': { store: NO_TAGS, steps: [...RESTORE, pressKey('restore.confirm')] },
   'restore-nothing-new': { steps: RESTORE },
   'restore-empty': refuseBackup(''),
-  'restore-encoding': refuseBackup(Buffer.from('{"name":"Café"}', 'latin1')),
+  'restore-encoding': refuseBackup(Buffer.from(buildBackupText().replace('kettle', 'café'), 'latin1')),
   'restore-truncated': refuseBackup(buildBackupText().slice(0, 200)),
   'restore-foreign': refuseBackup('name,date'),
   'restore-newer-version': refuseBackup(buildBackupText({ schemaVersion: 2 })),
   'restore-invalid-tag': refuseBackup(buildBackupText({ tags: [{}] })),
   'restore-invalid-entry': refuseBackup(buildBackupText({ tapEntries: [{}] })),
+  'restore-unreadable': { steps: [failFileReads, ...RESTORE] },
   'restore-too-large': { steps: [inflateFileSizes, ...RESTORE] },
 
   'failure-unreadable': { rawValues: { tags: '[{"id":' } },

@@ -30,8 +30,8 @@ const chooseBackup =
 const resizeViewport = viewport => driver =>
   driver.page.setViewportSize(viewport);
 
-async function openFirstTag({ page }) {
-  await page.getByTestId('tag-row').filter({ hasText: '💊' }).click();
+async function openFirstTag(driver) {
+  await driver.getTagRow('💊').click();
 }
 
 async function toggleLink({ page }) {
@@ -54,9 +54,17 @@ async function inflateFileSizes({ page }) {
   });
 }
 
+async function failFileReads({ page }) {
+  await page.evaluate(() => {
+    File.prototype.text = () =>
+      Promise.reject(new Error('Simulated read failure'));
+  });
+}
+
 module.exports = {
   callFake,
   chooseBackup,
+  failFileReads,
   fillField,
   inflateFileSizes,
   openFirstTag,

@@ -24,6 +24,7 @@ function createDriver(page, consoleProblems) {
     page,
     consoleProblems,
     getControl,
+    getTagRow: text => page.getByTestId('tag-row').filter({ hasText: text }),
     pressControl: (name, role) => getControl(name, role).click(),
     waitForText: text =>
       page

@@ -1,0 +1,3 @@
+module.exports = function tearDownServer() {
+  return globalThis.previewServer.close();
+};
