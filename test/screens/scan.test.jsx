@@ -84,6 +84,15 @@ test('"Scan again" after an error logs the tag', async () => {
   expect(readStoredHistory()).toHaveLength(1);
 });
 
+test('a scan from Settings returns to home', async () => {
+  await launchWithTags({});
+  await pressControl('Settings', 'tab');
+
+  await scanTag();
+
+  expect(screen.getByRole('tab', { name: 'Tags' })).toBeSelected();
+});
+
 test('an unknown tag can be registered with its scanned uid', async () => {
   await launchApp();
   await scanTag(OTHER_UID);
