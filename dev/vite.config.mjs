@@ -63,5 +63,5 @@ export default defineConfig({
       plugins: [babelPlugin],
     },
   },
-  server: { host: '127.0.0.1' },
+  server: { host: '127.0.0.1', forwardConsole: false },
 });

@@ -6,7 +6,7 @@ async function startPreviewServer() {
   const server = await createServer({
     configFile: path.join(__dirname, '../../../dev/vite.config.mjs'),
     logLevel: 'warn',
-    server: { port: 0, hmr: false, watch: null, forwardConsole: false },
+    server: { port: 0, hmr: false, watch: null },
   });
   await server.listen();
   return { url: server.resolvedUrls.local[0], close: () => server.close() };
