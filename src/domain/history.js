@@ -2,9 +2,10 @@ import { compareStrings } from './compareStrings';
 
 /** Newest first. The id makes the order independent of the insertion order. */
 function compareEntries(first, second) {
-  return (
-    compareStrings(second.at, first.at) || compareStrings(first.id, second.id)
-  );
+  if (first.at > second.at) {
+    return -1;
+  }
+  return first.at < second.at ? 1 : compareStrings(first.id, second.id);
 }
 
 export function getLastTapAt(history) {
@@ -16,13 +17,25 @@ export function findInsertionIndex(history, tapEntry) {
   return index === -1 ? history.length : index;
 }
 
+export function insertEntry(history, tapEntry) {
+  const index = findInsertionIndex(history, tapEntry);
+  return history.slice(0, index).concat(tapEntry, history.slice(index));
+}
+
+function isSorted(tapEntries) {
+  for (let index = 1; index < tapEntries.length; index += 1) {
+    if (compareEntries(tapEntries[index - 1], tapEntries[index]) > 0) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Returns `tapEntries` itself, in linear time, if it is already sorted. */
 export function sortHistory(tapEntries) {
-  const isSorted = tapEntries.every(
-    (tapEntry, index) =>
-      index === 0 || compareEntries(tapEntries[index - 1], tapEntry) <= 0,
-  );
-  return isSorted ? tapEntries : [...tapEntries].sort(compareEntries);
+  return isSorted(tapEntries)
+    ? tapEntries
+    : [...tapEntries].sort(compareEntries);
 }
 
 /** Returns `history` plus those of `tapEntries` whose id it lacks, sorted. */

@@ -1,7 +1,15 @@
 import { MINUTE_MS } from '../constants/time';
 
-const CANONICAL_PATTERN =
-  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const COMMON_YEAR_DAYS = [
+  '(?:0[1-9]|1[0-2])-(?:0[1-9]|1[0-9]|2[0-8])',
+  '(?:0[13-9]|1[0-2])-(?:29|30)',
+  '(?:0[13578]|1[02])-31',
+].join('|');
+
+/** Matches every stored timestamp except one on 29 February. */
+const STORED_FORM_PATTERN = new RegExp(
+  `^[0-9]{4}-(?:${COMMON_YEAR_DAYS})T(?:[01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9][.][0-9]{3}Z$`,
+);
 const OFFSET_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:\.(\d+))?)?(Z|[+-][01]\d(?::?[0-5]\d)?)$/i;
 
@@ -13,11 +21,11 @@ export function toTimestamp(timeMs) {
   return new Date(timeMs).toISOString();
 }
 
-function isCanonical(text) {
-  // Days 1-28 exist in every month, which avoids a Date for most entries.
+/** Runs for every stored entry, so only 29 February costs a Date. */
+function isStoredForm(text) {
   return (
-    CANONICAL_PATTERN.test(text) &&
-    (text.slice(8, 10) <= '28' || new Date(text).toJSON() === text)
+    STORED_FORM_PATTERN.test(text) ||
+    (text.startsWith('-02-29', 4) && new Date(text).toJSON() === text)
   );
 }
 
@@ -35,7 +43,7 @@ export function normalizeTimestamp(value) {
   if (typeof value !== 'string') {
     return null;
   }
-  if (isCanonical(value)) {
+  if (isStoredForm(value)) {
     return value;
   }
   const match = OFFSET_PATTERN.exec(value);
@@ -45,9 +53,9 @@ export function normalizeTimestamp(value) {
   const [, date, time, seconds = '00', fraction = '', offset] = match;
   const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
   const wallClock = `${date}T${time}:${seconds}.${milliseconds}Z`;
-  if (!isCanonical(wallClock)) {
+  if (!isStoredForm(wallClock)) {
     return null;
   }
   const timestamp = toTimestamp(Date.parse(wallClock) - parseOffsetMs(offset));
-  return isCanonical(timestamp) ? timestamp : null;
+  return isStoredForm(timestamp) ? timestamp : null;
 }

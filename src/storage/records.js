@@ -10,8 +10,6 @@ import { normalizeUid } from '../domain/uid';
 
 export const SCHEMA_VERSION = 1;
 
-const TAP_SOURCES = ['nfc', 'link', 'manual'];
-
 // A tag id is part of storage keys, whose separator is a colon.
 const TAG_ID_PATTERN = /^[\w-]{1,64}$/;
 
@@ -65,7 +63,7 @@ export function parseTapEntry(value) {
     id !== '' &&
     typeof tagId === 'string' &&
     at !== null &&
-    TAP_SOURCES.includes(source);
+    (source === 'nfc' || source === 'link' || source === 'manual');
   return isValid ? { id, tagId, at, source } : null;
 }
 

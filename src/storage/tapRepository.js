@@ -1,5 +1,5 @@
 import { isRepeatOfEntry } from '../domain/debounce';
-import { findInsertionIndex, mergeEntries } from '../domain/history';
+import { findInsertionIndex, insertEntry } from '../domain/history';
 import { toTimestamp } from '../domain/timestamp';
 import { toSaveResult } from './tryWrite';
 
@@ -51,9 +51,7 @@ export function createTapRepository(database, { clock, createId }) {
         return { status: 'debounced', tag, tapEntry: repeatedEntry };
       }
 
-      const nextHistory = history.slice();
-      nextHistory.splice(index, 0, tapEntry);
-      return commitHistory(tag.id, nextHistory)
+      return commitHistory(tag.id, insertEntry(history, tapEntry))
         ? { status: 'logged', tag, tapEntry, previousEntry: history[index] }
         : { status: 'saveFailed', tag };
     },
@@ -65,6 +63,10 @@ export function createTapRepository(database, { clock, createId }) {
 
     /** Adds deleted entries back and keeps those logged since. */
     reinsertEntries: (tagId, tapEntries) =>
-      updateHistory(tagId, history => mergeEntries(history, tapEntries)),
+      updateHistory(tagId, history =>
+        tapEntries
+          .filter(({ id }) => !history.some(other => other.id === id))
+          .reduce(insertEntry, history),
+      ),
   };
 }

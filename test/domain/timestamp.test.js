@@ -1,4 +1,4 @@
-import { normalizeTimestamp } from '../../src/domain/timestamp';
+import { normalizeTimestamp, toTimestamp } from '../../src/domain/timestamp';
 
 test.each([
   ['2027-01-08T08:00:00.123Z', '2027-01-08T08:00:00.123Z'],
@@ -31,4 +31,35 @@ test.each([
   ['null', null],
 ])('normalizeTimestamp rejects %s', (_case, value) => {
   expect(normalizeTimestamp(value)).toBeNull();
+});
+
+test.each([
+  ['01', 31],
+  ['02', 28],
+  ['03', 31],
+  ['04', 30],
+  ['05', 31],
+  ['06', 30],
+  ['07', 31],
+  ['08', 31],
+  ['09', 30],
+  ['10', 31],
+  ['11', 30],
+  ['12', 31],
+])('the last valid day of 2027-%s is %i', (month, expected) => {
+  const lastDay = [32, 31, 30, 29, 28].find(day =>
+    normalizeTimestamp(`2027-${month}-${day}T08:00:00.000Z`),
+  );
+
+  expect(lastDay).toBe(expected);
+});
+
+test('normalizeTimestamp accepts every day of a leap year', () => {
+  const timestamps = Array.from({ length: 366 }, (_, index) =>
+    toTimestamp(
+      Date.UTC(2028, 0, index + 1, index % 24, index % 60, index % 60),
+    ),
+  );
+
+  expect(timestamps.map(normalizeTimestamp)).toEqual(timestamps);
 });

@@ -4,6 +4,7 @@ import {
   buildBackup,
   getTags,
   getTapTimes,
+  logTap,
   openStorage,
   openWithTags,
 } from './support/storageDriver';
@@ -164,6 +165,16 @@ describe('a backup tag with a stored uid and another id', () => {
 
     expect(countAdditions(plan).entryCount).toBe(0);
   });
+});
+
+test('a restore keeps a tap logged after its preview', () => {
+  const backup = buildBackup(EXTENDED_MEDICINE);
+  storage.backupRepository.previewRestore(backup);
+  logTap(storage);
+
+  storage.backupRepository.restoreBackup(backup);
+
+  expect(getTapTimes(storage)).toContain('2027-01-08T12:00:00.000Z');
 });
 
 test('a restore keeps the tags that the backup lacks', () => {
