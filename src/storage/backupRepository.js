@@ -4,17 +4,27 @@ import { toTimestamp } from '../domain/timestamp';
 import { serializeBackup } from './backupFormat';
 
 export function createBackupRepository(database, { clock }) {
-  const { histories } = database;
+  const { histories, state } = database;
+  const previewsByBackup = new WeakMap();
 
   function previewRestore(backup) {
     const plan = planRestore(database.getTags(), backup, tagId =>
       database.isRemovalPending(tagId) ? [] : histories.readHistory(tagId),
     );
+    previewsByBackup.set(backup, { plan, stateValue: state.getValue() });
     // Restoring also repairs an unreadable store, even if it adds nothing.
     return {
       ...plan,
       hasEffect: plan.changes.length > 0 || !database.isReady(),
     };
+  }
+
+  /** Reuses the preview's plan unless a change, such as a tap, followed it. */
+  function getCurrentPlan(backup) {
+    const preview = previewsByBackup.get(backup);
+    return preview?.stateValue === state.getValue()
+      ? preview.plan
+      : previewRestore(backup);
   }
 
   /**
@@ -53,7 +63,7 @@ export function createBackupRepository(database, { clock }) {
      * changed, or 'partial' if some of the entries stay stored.
      */
     restoreBackup(backup) {
-      const plan = previewRestore(backup);
+      const plan = getCurrentPlan(backup);
       const storedTags = database.getTags();
       const changedTags = plan.changes.map(change => change.tag);
       const tagsById = new Map(

@@ -1,5 +1,6 @@
+import { parseBackup } from '../../../src/storage/backupFormat';
 import { openRepositories } from '../../../src/storage/openRepositories';
-import { logTap, restoreText } from '../support/storageDriver';
+import { logTap } from '../support/storageDriver';
 import * as reference from './referenceModel';
 
 // Each operation takes the mutable `context` of a run and one generated step.
@@ -114,27 +115,36 @@ function updateSettings(context, { settings }) {
 }
 
 function saveBackup(context) {
-  const file = context.storage.backupRepository.createBackupFile();
-  context.backups.push({ text: file.text, model: context.model });
+  const { backupRepository } = context.storage;
+  const file = backupRepository.createBackupFile();
+  const { backup } = parseBackup(file.text);
+  context.backups.push({ backup, backupModel: context.model });
   updateSettings(context, { settings: { lastBackupAt: file.exportedAt } });
+}
+
+/** Any operations can follow between a preview and its restore. */
+function previewBackups({ backups, storage }) {
+  for (const { backup } of backups) {
+    storage.backupRepository.previewRestore(backup);
+  }
 }
 
 /** A partial restore is run again, as its message tells the user to do. */
 function restoreBackup(context, { index }) {
   const { backups, storage } = context;
-  const backup = backups[index % backups.length];
+  const { backup, backupModel } = backups[index % backups.length] ?? {};
   if (!backup) {
     return;
   }
   // Undo expires before a file can be chosen.
   context.deletedEntry = null;
-  let result = restoreText(storage, backup.text);
+  let result = storage.backupRepository.restoreBackup(backup);
   if (context.hasWriteFailure && result.status === 'partial') {
     storage.store.allowWrites();
-    result = restoreText(storage, backup.text);
+    result = storage.backupRepository.restoreBackup(backup);
   }
   checkResult(context, result, {
-    model: reference.restoreBackup(context.model, backup.model),
+    model: reference.restoreBackup(context.model, backupModel),
   });
 }
 
@@ -159,6 +169,7 @@ export const OPERATIONS = {
   deleteAllData: { weight: 1, run: deleteAllData },
   updateSettings: { weight: 1, run: updateSettings },
   saveBackup: { weight: 2, run: saveBackup },
+  previewBackups: { weight: 2, run: previewBackups },
   restoreBackup: { weight: 4, run: restoreBackup },
   restartApp: { weight: 2, run: restartApp },
   moveClock: { weight: 3, run: moveClock },
