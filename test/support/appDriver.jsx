@@ -69,12 +69,13 @@ export async function pressControl(name, role = 'button') {
 }
 
 /** Delivers both presses before React renders the result of the first. */
-export function pressTwice(name) {
+export async function pressTwice(name) {
   const button = screen.getByRole('button', { name });
-  return act(async () => {
+  act(() => {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+  await advanceTime(0);
 }
 
 export function pressAndroidBackInSheet() {

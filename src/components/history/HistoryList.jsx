@@ -1,35 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { TRANSITION_MS } from '../../constants/layout';
+import { insertEntry } from '../../domain/history';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useTimeout } from '../../hooks/useTimeout';
 import CollapsingGap from './CollapsingGap';
 import HistoryCell from './HistoryCell';
 import HistoryRow from './HistoryRow';
-import { useEntryDeletion } from './useEntryDeletion';
-
-/** A deleted entry is gone at once; a gap item collapses at its index. */
-function insertGap(tapEntries, gap) {
-  return gap
-    ? [...tapEntries.slice(0, gap.index), gap, ...tapEntries.slice(gap.index)]
-    : tapEntries;
-}
 
 /** A screen's scrolling content: `header`, deletable `tapEntries`, `footer`. */
 const HistoryList = ({ tapEntries, header, footer, emptyState }) => {
-  const deleteEntry = useEntryDeletion();
   const [openEntryId, setOpenEntryId] = useState(null);
+  // A deleted entry with its row's `height`, listed until the gap has collapsed.
   const [gap, setGap] = useState(null);
-  const items = insertGap(tapEntries, gap);
+  const items = gap ? insertEntry(tapEntries, gap) : tapEntries;
   useTimeout(() => setGap(null), gap ? TRANSITION_MS : null, gap);
 
-  function handleDelete(tapEntry, height) {
-    const index = tapEntries.indexOf(tapEntry);
+  const handleDeleted = useCallback((tapEntry, height) => {
     setOpenEntryId(null);
-    deleteEntry(tapEntry, () =>
-      setGap({ id: `gap:${tapEntry.id}`, index, height }),
-    );
-  }
+    setGap({ ...tapEntry, id: `gap:${tapEntry.id}`, height });
+  }, []);
 
   function renderItem({ item, index }) {
     return (
@@ -40,9 +30,8 @@ const HistoryList = ({ tapEntries, header, footer, emptyState }) => {
           <HistoryRow
             tapEntry={item}
             isOpen={item.id === openEntryId}
-            onOpen={() => setOpenEntryId(item.id)}
-            onClose={() => setOpenEntryId(id => (id === item.id ? null : id))}
-            onDelete={height => handleDelete(item, height)}
+            setOpenEntryId={setOpenEntryId}
+            onDeleted={handleDeleted}
           />
         )}
       </HistoryCell>

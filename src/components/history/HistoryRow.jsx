@@ -1,15 +1,17 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import AppText from '../AppText';
 import SwipeToDelete from './SwipeToDelete';
+import { useEntryDeletion } from './useEntryDeletion';
 
-const HistoryRow = ({ tapEntry, onDelete, ...swipeProps }) => {
+const HistoryRow = ({ tapEntry, isOpen, setOpenEntryId, onDeleted }) => {
   const { t } = useTranslation();
   const { formatWeekday, formatDate, formatTime } = useLocale();
   const { isLargeText } = useBreakpoints();
+  const deleteEntry = useEntryDeletion();
   const heightRef = useRef(0);
   const weekday = formatWeekday(tapEntry.at);
   const date = formatDate(tapEntry.at);
@@ -21,11 +23,17 @@ const HistoryRow = ({ tapEntry, onDelete, ...swipeProps }) => {
   }
 
   function handleDelete() {
-    onDelete(heightRef.current);
+    deleteEntry(tapEntry, () => onDeleted(tapEntry, heightRef.current));
   }
 
   return (
-    <SwipeToDelete itemId={tapEntry.id} onDelete={handleDelete} {...swipeProps}>
+    <SwipeToDelete
+      itemId={tapEntry.id}
+      onDelete={handleDelete}
+      isOpen={isOpen}
+      onOpen={() => setOpenEntryId(tapEntry.id)}
+      onClose={() => setOpenEntryId(id => (id === tapEntry.id ? null : id))}
+    >
       <View
         testID="history-row"
         accessible
@@ -56,4 +64,4 @@ const HistoryRow = ({ tapEntry, onDelete, ...swipeProps }) => {
   );
 };
 
-export default HistoryRow;
+export default memo(HistoryRow);

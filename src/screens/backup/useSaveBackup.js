@@ -23,6 +23,8 @@ export function useSaveBackup() {
   }
 
   return useFileDialogTask(async () => {
+    // Lets the spinner render before serialization blocks the thread.
+    await new Promise(resolve => setTimeout(resolve, 0));
     const { fileName, text, exportedAt } = backupRepository.createBackupFile();
     const { status } = await fileSystem.saveTextFile({ fileName, text });
     if (status === 'saved') {

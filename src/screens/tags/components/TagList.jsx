@@ -7,6 +7,7 @@ import { useCurrentTimeMs } from '../../../context/CurrentTimeContext';
 import { sortTags } from '../../../domain/sortTags';
 import { useContentPadding } from '../../../hooks/useContentPadding';
 import { describeTag } from '../../../localization/describeTag';
+import ReorderTransition from './ReorderTransition';
 import TagRow from './TagRow';
 
 const TagList = ({ tags }) => {
@@ -21,12 +22,13 @@ const TagList = ({ tags }) => {
 
   function renderItem({ item: tag, index }) {
     return (
-      <TagRow
-        tag={tag}
-        index={index}
-        onPress={openDetail}
-        {...describeTag(t, tag, nowMs)}
-      />
+      <ReorderTransition itemId={tag.id} index={index}>
+        <TagRow
+          tag={tag}
+          onPress={openDetail}
+          {...describeTag(t, tag, nowMs)}
+        />
+      </ReorderTransition>
     );
   }
 
