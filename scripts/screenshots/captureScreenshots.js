@@ -31,7 +31,7 @@ function buildPreviewOptions(state, variant) {
   };
   return {
     storedValues: {
-      settings: { language, schemaVersion: 1 },
+      settings: { language, schemaVersion: state.schemaVersion ?? 1 },
       ...buildStore({ ...state.store, firstTag }),
       ...state.rawValues,
     },

@@ -128,7 +128,7 @@ module.exports = {
   'restore-too-large': { steps: [inflateFileSizes, ...RESTORE] },
 
   'failure-unreadable': { rawValues: { tags: '[{"id":' } },
-  'failure-newer-version': { rawValues: { settings: { language: 'en', schemaVersion: 2 } } },
+  'failure-newer-version': { schemaVersion: 2 },
   // The help page has no topics for an unknown platform and throws.
   'failure-render-error': { deviceState: { platform: 'unknown' }, steps: LINK_HELP, hasExpectedError: true },
 };
