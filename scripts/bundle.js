@@ -51,7 +51,7 @@ function checkSize(bytecodePath) {
   }
 }
 
-// The flags are those of React Native's Gradle plugin for a release build.
+// The flags are those of the Gradle and Xcode release builds.
 function buildBytecode(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
