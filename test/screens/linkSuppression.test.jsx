@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/constants/time';
 import {
   advanceTime,
   enterName,
+  finishTransition,
   launchApp,
   launchWithTags,
   openAddForm,
@@ -66,8 +68,10 @@ describe.each([
   test('a link is discarded while the sheet or form is open', async () => {
     await openUrl();
     await pressControl(closeLabel);
+    await finishTransition();
 
     expect(readStoredHistory()).toEqual([]);
+    expect(screen.queryByTestId('sheet')).toBeNull();
   });
 
   test('a link is discarded within 3 s of closing', async () => {
