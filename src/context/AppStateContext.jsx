@@ -9,8 +9,9 @@ function describeAppState(appState) {
 }
 
 export const AppStateProvider = ({ children }) => {
+  const [initialAppState] = useState(() => AppState.currentState);
   const [appState, setAppState] = useState(() =>
-    describeAppState(AppState.currentState),
+    describeAppState(initialAppState),
   );
 
   useEffect(() => {
@@ -18,9 +19,11 @@ export const AppStateProvider = ({ children }) => {
       setAppState(describeAppState(nextAppState)),
     );
     // The state can change between the first render and the subscription.
-    setAppState(describeAppState(AppState.currentState));
+    if (AppState.currentState !== initialAppState) {
+      setAppState(describeAppState(AppState.currentState));
+    }
     return () => subscription.remove();
-  }, []);
+  }, [initialAppState]);
 
   return <AppStateContext value={appState}>{children}</AppStateContext>;
 };

@@ -1,11 +1,12 @@
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionRow from '../../../components/ActionRow';
 import Notice from '../../../components/Notice';
 import RowGroup from '../../../components/RowGroup';
 import { useCurrentTimeMs } from '../../../context/CurrentTimeContext';
 import { useIsNfcSupported } from '../../../context/NfcStatusContext';
-import { useRepositories, useStoreValue } from '../../../context/StoreContext';
+import { useRepositories } from '../../../context/StoreContext';
 import { getTagStatus } from '../../../domain/tagStatus';
 import { useWriteLink } from '../../scan/useWriteLink';
 
@@ -15,9 +16,8 @@ const TagNotices = ({ tag }) => {
   const isNfcSupported = useIsNfcSupported();
   const writeLink = useWriteLink();
   const isInFuture = getTagStatus(tag, useCurrentTimeMs()) === 'future';
-  const isCorrupt = useStoreValue(() =>
-    tapRepository.hasCorruptHistory(tag.id),
-  );
+  // Read once: the check lists every store key, and its result does not change.
+  const [isCorrupt] = useState(() => tapRepository.hasCorruptHistory(tag.id));
 
   return (
     <>
