@@ -1,8 +1,8 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { View } from 'react-native';
 import AppText from './AppText';
+import BannerAction from './BannerAction';
 import Icon from './Icon';
-import ScalePressable from './ScalePressable';
 
 const Notice = ({ message, action }) => (
   <View
@@ -13,17 +13,7 @@ const Notice = ({ message, action }) => (
     <AppText className="flex-1 py-3 text-body font-medium text-warning">
       {message}
     </AppText>
-    {action && (
-      <ScalePressable
-        label={action.label}
-        onPress={action.onPress}
-        className="min-h-11 min-w-11 items-center justify-center active:opacity-70"
-      >
-        <AppText className="text-body font-bold text-warning">
-          {action.label}
-        </AppText>
-      </ScalePressable>
-    )}
+    {action && <BannerAction {...action} colorClassName="text-warning" />}
   </View>
 );
 

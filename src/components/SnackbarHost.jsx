@@ -6,8 +6,9 @@ import {
 } from '../context/SnackbarContext';
 import { useTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useTimeout } from '../hooks/useTimeout';
 import AppText from './AppText';
-import ScalePressable from './ScalePressable';
+import BannerAction from './BannerAction';
 
 const SNACKBAR_DURATION_MS = 5000;
 
@@ -17,14 +18,14 @@ const SnackbarHost = ({ bottomClearance }) => {
   const { shadows } = useTheme();
   const bottom = useBottomInset() + bottomClearance;
 
+  useTimeout(hideSnackbar, snackbar ? SNACKBAR_DURATION_MS : null, snackbar);
+
+  // Unlike useAnnouncement, this also speaks a message that repeats the last.
   useEffect(() => {
-    if (!snackbar) {
-      return undefined;
+    if (snackbar) {
+      AccessibilityInfo.announceForAccessibility(snackbar.message);
     }
-    AccessibilityInfo.announceForAccessibility(snackbar.message);
-    const timer = setTimeout(hideSnackbar, SNACKBAR_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [snackbar, hideSnackbar]);
+  }, [snackbar]);
 
   if (!snackbar) {
     return null;
@@ -45,15 +46,11 @@ const SnackbarHost = ({ bottomClearance }) => {
         {snackbar.message}
       </AppText>
       {snackbar.action && (
-        <ScalePressable
+        <BannerAction
           label={snackbar.action.label}
+          colorClassName="text-inverseAccent"
           onPress={handleActionPress}
-          className="min-h-11 min-w-11 items-center justify-center active:opacity-70"
-        >
-          <AppText className="text-body font-bold text-inverseAccent">
-            {snackbar.action.label}
-          </AppText>
-        </ScalePressable>
+        />
       )}
     </View>
   );

@@ -45,5 +45,6 @@ export function useHistory(tagId) {
 }
 
 export function useSettings() {
-  return useStoreValue(state => state.settings);
+  const settings = useStoreValue(state => state.settings);
+  return { ...settings, appearance: settings.appearance ?? 'system' };
 }

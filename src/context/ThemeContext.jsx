@@ -20,7 +20,7 @@ const DARK_THEME = createTheme('dark');
 
 export const ThemeProvider = ({ children }) => {
   const { systemAppearance } = useServices();
-  const { appearance = 'system' } = useSettings();
+  const { appearance } = useSettings();
   const systemColorScheme = useColorScheme();
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
 

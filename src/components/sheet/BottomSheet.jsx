@@ -52,7 +52,6 @@ const BottomSheet = ({
     <View className="flex-1 justify-end overflow-hidden">
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
-          testID="sheet-scrim"
           aria-hidden
           tabIndex={-1}
           disabled={!isDismissible}
@@ -92,8 +91,8 @@ const BottomSheet = ({
       </GestureDetector>
       {interactiveKey !== contentKey && (
         <View
-          testID="sheet-input-blocker"
           className="absolute inset-0"
+          collapsable={false}
           onStartShouldSetResponder={() => true}
         />
       )}

@@ -20,7 +20,7 @@ import { getAppearanceLabel, getLanguageLabel } from './optionLabels';
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { language, appearance = 'system' } = useSettings();
+  const { language, appearance } = useSettings();
 
   return (
     <Screen>

@@ -40,7 +40,7 @@ const OptionRow = ({ option, isSelected, onPress }) => (
 /** Radio rows that store the chosen option under `settingName` at once. */
 const OptionList = ({ settingName, label, options }) => {
   const { settingsRepository } = useRepositories();
-  const selectedValue = useSettings()[settingName] ?? 'system';
+  const selectedValue = useSettings()[settingName];
   const saveWithRetry = useSaveWithRetry();
 
   function selectValue(value) {
